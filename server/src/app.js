@@ -1,0 +1,47 @@
+import rateLimit from '@fastify/rate-limit';
+import Fastify from 'fastify';
+
+import { charityRoutes } from './charities/routes.js';
+import { createPool } from './database/pool.js';
+import { sendError, sendNotFound } from './http/errors.js';
+import { healthRoutes } from './http/health.js';
+import { requireInstallId } from './http/installId.js';
+import { createLoggerOptions } from './http/logging.js';
+
+const BODY_LIMIT_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+const STATEMENT_TIMEOUT_MS = 10_000;
+
+/**
+ * Builds the API from the result of `readConfig`. The app owns its connection
+ * pool, which `app.close()` ends. Logs go to `logStream`, or standard output.
+ */
+export async function buildApp(config, { logStream } = {}) {
+  const app = Fastify({
+    logger: createLoggerOptions(config.LOG_LEVEL, logStream),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES || false,
+    frameworkErrors: sendError,
+    // Requests on open connections are served until the server has drained.
+    return503OnClosing: false,
+  });
+  const pool = createPool(config.DATABASE_URL, {
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+  });
+  app.addHook('onClose', () => pool.end());
+
+  await app.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: '1 minute',
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler({ preHandler: app.rateLimit() }, sendNotFound);
+
+  app.register(healthRoutes, { pool });
+  app.register(async api => {
+    requireInstallId(api);
+    api.register(charityRoutes, { pool });
+  });
+  return app;
+}
