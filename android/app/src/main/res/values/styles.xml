@@ -1,0 +1,13 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="colorAccent">@color/accent</item>
+        <item name="android:editTextBackground">@android:color/transparent</item>
+        <item name="android:windowBackground">@color/page_background</item>
+    </style>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:statusBarColor">@color/launch_background</item>
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+    </style>
+</resources>
