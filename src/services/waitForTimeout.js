@@ -1,0 +1,3 @@
+export function waitForTimeout(timeoutMs) {
+  return new Promise(resolve => setTimeout(resolve, timeoutMs));
+}
