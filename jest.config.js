@@ -9,6 +9,7 @@ const untranspiledPackages = [
   '@shopify',
   '@bam.tech',
   '@dr.pogodin',
+  'nitro-core',
   'p-limit',
   'p-timeout',
   'yocto-queue',
