@@ -31,7 +31,7 @@ const ONLY_SYMBOLS = /^[^\p{L}\p{N}&]+$/u;
 // The prefixes al-, wal-, bil- and lil-.
 const ARABIC_ARTICLE = /^(?:ال|وال|بال|لل)+/;
 const INCOMPLETE_ARABIC_ARTICLE = / (?:ا|و|وا|ب|با|ل)$/;
-const LEADING_ENGLISH_ARTICLE = /^the /;
+export const LEADING_ENGLISH_ARTICLE = /^the /;
 
 /**
  * Reduces text to lower-case words separated by single spaces, so that every
@@ -64,10 +64,6 @@ export function foldRegistrationNo(text) {
   return foldSearchText(text).replace(/ /g, '');
 }
 
-export function removeLeadingArticle(foldedText) {
-  return foldedText.replace(LEADING_ENGLISH_ARTICLE, '');
-}
-
 /**
  * Returns the words that must each start a word of the name, and the prefix to
  * try on registration numbers. A blank query has no words and matches every
@@ -79,10 +75,9 @@ export function parseSearchQuery(query) {
   if (ONLY_SYMBOLS.test(query.trim())) {
     return null;
   }
-  const text = removeLeadingArticle(foldSearchText(query)).replace(
-    INCOMPLETE_ARABIC_ARTICLE,
-    '',
-  );
+  const text = foldSearchText(query)
+    .replace(LEADING_ENGLISH_ARTICLE, '')
+    .replace(INCOMPLETE_ARABIC_ARTICLE, '');
   return {
     words: text.split(' ').filter(Boolean),
     numberPrefix: /\d/.test(text) ? foldRegistrationNo(query) : null,
