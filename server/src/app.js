@@ -1,12 +1,19 @@
 import rateLimit from '@fastify/rate-limit';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 
 import { charityRoutes } from './charities/routes.js';
 import { createPool } from './database/pool.js';
+import { createPartnerClient } from './donations/partnerClient.js';
+import { createReconciler } from './donations/reconciler.js';
+import { donationRoutes } from './donations/routes.js';
+import { checkoutSweep } from './donations/sweep.js';
+import { webhookRoutes } from './donations/webhookRoutes.js';
+import { drainConnectionsOnClose } from './http/drain.js';
 import { sendError, sendNotFound } from './http/errors.js';
 import { healthRoutes } from './http/health.js';
 import { requireInstallId } from './http/installId.js';
 import { createLoggerOptions } from './http/logging.js';
+import { pageRoutes } from './pages/routes.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -19,6 +26,9 @@ const STATEMENT_TIMEOUT_MS = 10_000;
 export async function buildApp(config, { logStream } = {}) {
   const app = Fastify({
     logger: createLoggerOptions(config.LOG_LEVEL, logStream),
+    logController: new LogController({
+      disableRequestLogging: request => request.url === '/health',
+    }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES || false,
@@ -30,11 +40,19 @@ export async function buildApp(config, { logStream } = {}) {
     statement_timeout: STATEMENT_TIMEOUT_MS,
   });
   app.addHook('onClose', () => pool.end());
+  const partner = createPartnerClient(config);
+  const reconciler = createReconciler({
+    pool,
+    partner,
+    publicUrl: config.PUBLIC_URL,
+    log: app.log,
+  });
 
   await app.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
     timeWindow: '1 minute',
   });
+  drainConnectionsOnClose(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler({ preHandler: app.rateLimit() }, sendNotFound);
 
@@ -42,6 +60,18 @@ export async function buildApp(config, { logStream } = {}) {
   app.register(async api => {
     requireInstallId(api);
     api.register(charityRoutes, { pool });
+    api.register(donationRoutes, {
+      pool,
+      reconciler,
+      writeRateLimit: config.WRITE_RATE_LIMIT_PER_MINUTE,
+    });
+  });
+  app.register(webhookRoutes, { pool, partner, reconciler });
+  app.register(pageRoutes, { pool, reconciler });
+  app.register(checkoutSweep, {
+    pool,
+    reconciler,
+    intervalMs: config.SWEEP_INTERVAL_MS,
   });
   return app;
 }

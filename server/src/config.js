@@ -39,9 +39,18 @@ function readVariables(properties, environment) {
   });
 }
 
+function removeTrailingSlash(url) {
+  return url.replace(/\/$/, '');
+}
+
 /** Throws one Error that names every missing or invalid variable. */
 export function readConfig(environment) {
-  return readVariables(SERVER_VARIABLES, environment);
+  const config = readVariables(SERVER_VARIABLES, environment);
+  return {
+    ...config,
+    PUBLIC_URL: removeTrailingSlash(config.PUBLIC_URL),
+    PARTNER_URL: removeTrailingSlash(config.PARTNER_URL),
+  };
 }
 
 /** For commands that need the database and nothing else. */

@@ -30,11 +30,17 @@ function toApiError(error) {
   return new ApiError(500, 'internal_error', 'Internal server error');
 }
 
-export function sendError(error, request, reply) {
-  const { statusCode, code, message, details } = toApiError(error);
-  if (statusCode >= 500) {
+/** Logs `error` if it is a server error, and returns it as an ApiError. */
+export function reportError(error, request) {
+  const apiError = toApiError(error);
+  if (apiError.statusCode >= 500) {
     request.log.error({ err: error }, 'request failed');
   }
+  return apiError;
+}
+
+export function sendError(error, request, reply) {
+  const { statusCode, code, message, details } = reportError(error, request);
   reply.code(statusCode).send({ code, message, ...details });
 }
 

@@ -1,6 +1,5 @@
 export async function healthRoutes(app, { pool }) {
-  const options = { config: { rateLimit: false }, logLevel: 'warn' };
-  app.get('/health', options, async () => {
+  app.get('/health', { config: { rateLimit: false } }, async () => {
     await pool.query('SELECT 1');
     return { status: 'ok' };
   });

@@ -1,14 +1,13 @@
 import { ApiError } from './errors.js';
-
-export const UUID_PATTERN = /^[\dA-Fa-f]{8}(-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12}$/;
+import { isUuid } from './uuid.js';
 
 /** Makes every route in `scope` require X-Install-Id, as `request.installId`. */
 export function requireInstallId(scope) {
   scope.decorateRequest('installId', '');
   // preParsing runs after the rate limiter, so refused requests count too.
   scope.addHook('preParsing', async request => {
-    const installId = request.headers['x-install-id'] ?? '';
-    if (!UUID_PATTERN.test(installId)) {
+    const installId = request.headers['x-install-id'];
+    if (!isUuid(installId)) {
       throw new ApiError(
         400,
         'invalid_install_id',
