@@ -27,7 +27,7 @@ import { createIosScheduler } from './scheduler/iosScheduler.js';
  * @typedef {object} Scheduler Arms what the ring plan decides. Holds no product rule.
  * @property {'service' | 'chain'} ringStyle
  * @property {(trigger: Trigger) => Promise<void>} armTrigger Replaces a trigger with the same id, and rejects a
- *   past `at`. Do not withdraw the id first: notifee may apply that delete after the insert.
+ *   past `at`.
  * @property {(trigger: Trigger) => Promise<void>} showTrigger Presents a ring now, replacing any other service ring.
  * @property {(id: string) => Promise<void>} withdrawTrigger Whether pending or displayed.
  * @property {() => Promise<Trigger[]>} listTriggers Pending and displayed.

@@ -1,10 +1,9 @@
 import notifee, {
-  AlarmType,
   AndroidImportance,
   AndroidVisibility,
-  TriggerType,
 } from '@notifee/react-native';
 import { AlarmSupport } from '../alarmSupport.js';
+import { cancelAlarmClock, setAlarmClock } from './alarmClock.js';
 import {
   CHANNEL_IDS,
   buildAndroidNotification,
@@ -28,14 +27,6 @@ function createChannels({ ringChannelName, backstopChannelName }) {
     }),
     AlarmSupport.createBackstopChannel(backstopChannelName),
   ]);
-}
-
-function setAlarmClock(notification, timestamp) {
-  return notifee.createTriggerNotification(notification, {
-    type: TriggerType.TIMESTAMP,
-    timestamp,
-    alarmManager: { type: AlarmType.SET_ALARM_CLOCK },
-  });
 }
 
 async function armTrigger(trigger) {
@@ -75,7 +66,7 @@ export function createAndroidScheduler() {
   });
 
   async function withdrawTrigger(id) {
-    await notifee.cancelNotification(id);
+    await cancelAlarmClock(id);
     AlarmSupport.removeDirectBootRing(id);
     await service.releaseTrigger(id);
   }

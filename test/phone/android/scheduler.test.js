@@ -43,6 +43,33 @@ test('a headless event task waits for its listener', async () => {
   expect(onTaskFinish).toHaveBeenCalled();
 });
 
+describe("notifee's asynchronous database", () => {
+  test('is polled until it holds an armed trigger', async () => {
+    const { getTriggerNotificationIds } = phone.nativeModules.NotifeeApiModule;
+    getTriggerNotificationIds.mockResolvedValueOnce([]);
+
+    await armTrigger();
+
+    expect(getTriggerNotificationIds).toHaveBeenCalledTimes(2);
+  });
+
+  test('is polled until it has deleted a withdrawn trigger', async () => {
+    const { getTriggerNotificationIds } = phone.nativeModules.NotifeeApiModule;
+    getTriggerNotificationIds.mockResolvedValueOnce(['ring_1']);
+
+    await scheduler.withdrawTrigger('ring_1');
+
+    expect(getTriggerNotificationIds).toHaveBeenCalledTimes(2);
+  });
+
+  test('fails the arming if it never stores the trigger', async () => {
+    const { getTriggerNotificationIds } = phone.nativeModules.NotifeeApiModule;
+    getTriggerNotificationIds.mockResolvedValue([]);
+
+    await expect(armTrigger()).rejects.toThrow('ring_1');
+  });
+});
+
 describe('a ring', () => {
   test('is a full-screen foreground-service notification', async () => {
     const { notification } = await armTrigger();

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { Platform } from 'react-native';
 
-export const LOAD_DURATION_MS = 100;
-export const TONE_DURATION_MS = 5000;
+const LOAD_DURATION_MS = 100;
+const TONE_DURATION_MS = 5000;
 
 const TONE_DIRECTORY = path.join(__dirname, '../../../src/assets/tones');
 

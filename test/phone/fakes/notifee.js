@@ -77,6 +77,12 @@ export function createFakeNotifee(host, settings) {
     displayNotification(notification);
   }
 
+  function deliverDueTriggers() {
+    listArmed()
+      .filter(({ trigger }) => trigger.timestamp <= Date.now())
+      .forEach(({ notification }) => deliverTrigger(notification.id));
+  }
+
   async function cancelNotification(id) {
     [storedById, armedIds, displayedById].forEach(items => items.delete(id));
   }
@@ -105,6 +111,7 @@ export function createFakeNotifee(host, settings) {
     requestPermission: getNotificationSettings,
     isChannelBlocked: async id => id === settings.blockedChannelId,
     isBatteryOptimizationEnabled: async () => settings.isBatteryOptimized,
+    getTriggerNotificationIds: jest.fn(async () => [...storedById.keys()]),
     getTriggerNotifications: async () => [...storedById.values()],
     getDisplayedNotifications: async () =>
       listDisplayed().map(notification => ({ notification })),
@@ -132,6 +139,7 @@ export function createFakeNotifee(host, settings) {
     listArmed,
     listDisplayed,
     deliverTrigger,
+    deliverDueTriggers,
     stopService,
     pressAction: (notification, id) =>
       emitEvent(EventType.ACTION_PRESS, { notification, pressAction: { id } }),
