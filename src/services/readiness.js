@@ -9,21 +9,26 @@ import { AlarmSupport } from './alarmSupport.js';
 import { CHANNEL_IDS } from './scheduler/androidNotification.js';
 
 /**
- * @typedef {'ok' | 'failed' | 'unknown' | 'unrequested'} CheckStatus
+ * @typedef {object} Check
+ * @property {string} id
+ * @property {'ok' | 'failed' | 'unknown' | 'unrequested'} status
+ * @property {boolean} isBlocking Whether the status rules out ringing.
  *
  * @typedef {object} Readiness The phone settings that a ring depends on.
- * @property {() => Promise<{id: string, status: CheckStatus}[]>} getChecks Only those that the platform has.
+ * @property {() => Promise<Check[]>} getChecks Only those that the platform has.
  * @property {() => Promise<boolean>} requestNotifications
  * @property {(id: string) => Promise<void>} openCheckSettings
  * @property {() => Promise<void>} openAppSettings
  */
 
-// Android's lowest alarm volume is one step above zero, usually 1/7.
+// Above the lowest step, usually 1/7, which is too quiet to rely on.
 const MIN_ALARM_VOLUME = 0.2;
 
-function toStatus(isOk) {
-  return isOk ? 'ok' : 'failed';
-}
+const PASSED = { status: 'ok', isBlocking: false };
+const UNKNOWN = { status: 'unknown', isBlocking: false };
+const DEGRADED = { status: 'failed', isBlocking: false };
+const BLOCKED = { status: 'failed', isBlocking: true };
+const UNREQUESTED = { status: 'unrequested', isBlocking: true };
 
 function isAuthorized(settings) {
   return settings.authorizationStatus === AuthorizationStatus.AUTHORIZED;
@@ -31,53 +36,61 @@ function isAuthorized(settings) {
 
 const ANDROID_CHECKS = {
   notifications: {
-    async readStatus() {
+    async readResult() {
       const settings = await notifee.getNotificationSettings();
       const blockedFlags = await Promise.all(
         Object.values(CHANNEL_IDS).map(id => notifee.isChannelBlocked(id)),
       );
-      return toStatus(isAuthorized(settings) && !blockedFlags.includes(true));
+      const isAllowed = isAuthorized(settings) && !blockedFlags.includes(true);
+      return isAllowed ? PASSED : BLOCKED;
     },
     openSettings: () => openSettings('notifications'),
   },
   exactAlarms: {
-    async readStatus() {
+    async readResult() {
       const { android } = await notifee.getNotificationSettings();
-      return toStatus(android.alarm !== AndroidNotificationSetting.DISABLED);
+      const isAllowed = android.alarm !== AndroidNotificationSetting.DISABLED;
+      return isAllowed ? PASSED : BLOCKED;
     },
     openSettings: () => openSettings('alarms'),
   },
   fullScreen: {
-    readStatus: async () => toStatus(await canUseFullScreenIntent()),
+    readResult: async () =>
+      (await canUseFullScreenIntent()) ? PASSED : DEGRADED,
     openSettings: () => openSettings('fullscreen'),
   },
   battery: {
-    readStatus: async () =>
-      toStatus(!(await notifee.isBatteryOptimizationEnabled())),
+    readResult: async () =>
+      (await notifee.isBatteryOptimizationEnabled()) ? DEGRADED : PASSED,
     openSettings: () => notifee.openBatteryOptimizationSettings(),
   },
   alarmVolume: {
-    readStatus: async () =>
-      toStatus((await AlarmSupport.getAlarmVolume()) >= MIN_ALARM_VOLUME),
+    async readResult() {
+      const volume = await AlarmSupport.getAlarmVolume();
+      if (volume === 0) {
+        return BLOCKED;
+      }
+      return volume < MIN_ALARM_VOLUME ? DEGRADED : PASSED;
+    },
     openSettings: () => Linking.sendIntent('android.settings.SOUND_SETTINGS'),
   },
 };
 
 const IOS_CHECKS = {
   notifications: {
-    async readStatus() {
+    async readResult() {
       const settings = await notifee.getNotificationSettings();
       if (settings.authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
-        return 'unrequested';
+        return UNREQUESTED;
       }
       const hasSound = settings.ios.sound === IOSNotificationSetting.ENABLED;
-      return toStatus(isAuthorized(settings) && hasSound);
+      return isAuthorized(settings) && hasSound ? PASSED : BLOCKED;
     },
     openSettings: () => openSettings('notifications'),
   },
   silentSwitch: {
     // iOS has no public API for the switch.
-    readStatus: async () => 'unknown',
+    readResult: async () => UNKNOWN,
     openSettings: () => openSettings('application'),
   },
 };
@@ -87,7 +100,7 @@ export function createReadiness() {
   const checks = Platform.select({ android: ANDROID_CHECKS, ios: IOS_CHECKS });
 
   async function runCheck(id) {
-    return { id, status: await checks[id].readStatus().catch(() => 'unknown') };
+    return { id, ...(await checks[id].readResult().catch(() => UNKNOWN)) };
   }
 
   return {

@@ -7,8 +7,8 @@ function setUpReadiness(settings) {
 
 test('the silent switch is unknown on a ready phone', async () => {
   expect(await setUpReadiness().getChecks()).toEqual([
-    { id: 'notifications', status: 'ok' },
-    { id: 'silentSwitch', status: 'unknown' },
+    { id: 'notifications', status: 'ok', isBlocking: false },
+    { id: 'silentSwitch', status: 'unknown', isBlocking: false },
   ]);
 });
 
@@ -20,7 +20,11 @@ test.each([
 ])('with %j the notification check is %s', async (settings, status) => {
   const checks = await setUpReadiness(settings).getChecks();
 
-  expect(checks).toContainEqual({ id: 'notifications', status });
+  expect(checks).toContainEqual({
+    id: 'notifications',
+    status,
+    isBlocking: true,
+  });
 });
 
 test.each([
