@@ -89,6 +89,7 @@
             android:name="app.notifee.core.ForegroundService"
             android:exported="false"
             android:foregroundServiceType="systemExempted"
+            tools:ignore="MissingClass"
             tools:replace="android:foregroundServiceType" />
 
         <!-- notifee exports this, which would let another app send a Snooze. -->
@@ -96,6 +97,7 @@
             android:name="app.notifee.core.NotificationReceiverActivity"
             android:exported="false"
             android:showWhenLocked="true"
+            tools:ignore="MissingClass"
             tools:replace="android:exported" />
     </application>
 </manifest>
