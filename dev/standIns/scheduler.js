@@ -43,7 +43,13 @@ export function createSchedulerStandIn({
         persistence.writeValue('pendingTriggers', triggers);
       }
     },
-    showTrigger: async trigger => displayTrigger(trigger),
+    async showTrigger(trigger) {
+      // Android has one foreground service, and so one displayed ring.
+      listDisplayed()
+        .filter(({ kind }) => ringStyle === 'service' && kind === 'ring')
+        .forEach(({ id }) => removeTrigger(id));
+      displayTrigger(trigger);
+    },
     withdrawTrigger: async id => removeTrigger(id),
     listTriggers: async () => [...listPending(), ...listDisplayed()],
 

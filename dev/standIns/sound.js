@@ -20,11 +20,20 @@ export function createSoundStandIn({ createPlayer = createSilentPlayer } = {}) {
     return ownPlayback.isPlaying && playback === ownPlayback;
   }
 
+  function startPreview(toneId) {
+    return new Promise(onEnd => {
+      startPlayback({ toneId, isLooping: false, onEnd }).then(isPlaying => {
+        if (!isPlaying) {
+          onEnd();
+        }
+      });
+    });
+  }
+
   return {
     stopSound,
     startAlarm: options => startPlayback({ ...options, isLooping: true }),
-    startPreview: toneId =>
-      new Promise(onEnd => startPlayback({ toneId, isLooping: false, onEnd })),
+    startPreview,
 
     getPlayingToneId: () => (playback?.isPlaying ? playback.toneId : null),
   };
