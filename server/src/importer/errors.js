@@ -6,3 +6,9 @@ export function createMissingColumnsError(columns) {
     `the file is not in this register's format. Missing columns: ${columns.join(', ')}`,
   );
 }
+
+export function createValueError(row, column, expected) {
+  return new ImportError(
+    `${column} must be ${expected}, but is ${JSON.stringify(row[column])}`,
+  );
+}

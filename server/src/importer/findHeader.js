@@ -4,6 +4,7 @@ import { hasText, parseRecords } from './parseRecords.js';
 import { readText } from './readText.js';
 
 const MAX_HEADER_ROW = 20;
+const DEFAULT_DELIMITERS = [',', ';', '\t'];
 
 function foldColumnName(name) {
   return foldSearchText(name).replaceAll(' ', '');
@@ -20,8 +21,14 @@ function findColumnIndex(fields, column) {
 
 async function readCandidateRows(path, format) {
   const candidates = [];
-  for (const delimiter of format.delimiters) {
-    const options = { ...format.parserOptions, delimiter, to: MAX_HEADER_ROW };
+  for (const delimiter of format.delimiters ?? DEFAULT_DELIMITERS) {
+    const options = {
+      ...format.parserOptions,
+      delimiter,
+      to: MAX_HEADER_ROW,
+      // A valid file can fail to parse with the wrong delimiter.
+      skip_records_with_error: true,
+    };
     const text = readText(path, format.encoding);
     for await (const record of parseRecords(text, options)) {
       const missingColumns = format.columns.filter(

@@ -8,7 +8,7 @@ import { readText } from './readText.js';
 /**
  * @typedef {object} DelimitedFormat
  * @property {string} encoding
- * @property {string[]} delimiters The delimiters that a file may use.
+ * @property {string[]} [delimiters] Defaults to comma, semicolon and tab.
  * @property {string[]} columns
  * @property {string[]} [optionalColumns]
  * @property {object} [parserOptions] Further csv-parse options.
@@ -27,21 +27,21 @@ async function hasFinalLineBreak(path) {
   }
 }
 
-function getMinFieldCount(header, format) {
+function getFieldCountRange(header, format) {
   if (!format.isSpreadsheet) {
-    return header.fieldCount;
+    return { min: header.fieldCount, max: header.fieldCount };
   }
   const indexes = format.columns.map(name => header.columnIndexes.get(name));
-  return Math.max(...indexes) + 1;
+  return { min: Math.max(...indexes) + 1, max: header.fields.length };
 }
 
-function checkFieldCount({ rowNumber, fields }, header, minFieldCount) {
-  if (fields.length < minFieldCount) {
+function checkFieldCount({ rowNumber, fields }, header, { min, max }) {
+  if (fields.length < min) {
     throw new ImportError(
       `row ${rowNumber} has ${fields.length} of ${header.fieldCount} fields. The row is incomplete or the file is cut off`,
     );
   }
-  if (fields.findLastIndex(hasText) >= header.fields.length) {
+  if (fields.findLastIndex(hasText) >= max) {
     throw new ImportError(
       `row ${rowNumber} has more fields than the header. Quote any value that contains the delimiter`,
     );
@@ -71,7 +71,7 @@ function isHeader({ fields }, header) {
  */
 export async function* readDelimitedRows(path, format) {
   const header = await findHeader(path, format);
-  const minFieldCount = getMinFieldCount(header, format);
+  const fieldCountRange = getFieldCountRange(header, format);
   const records = parseRecords(readText(path, format.encoding), {
     ...format.parserOptions,
     delimiter: header.delimiter,
@@ -81,7 +81,7 @@ export async function* readDelimitedRows(path, format) {
     if (record.rowNumber < header.rowNumber || isHeader(record, header)) {
       continue;
     }
-    checkFieldCount(record, header, minFieldCount);
+    checkFieldCount(record, header, fieldCountRange);
     const row = {};
     for (const [column, index] of header.columnIndexes) {
       row[column] = record.fields[index]?.trim() ?? '';

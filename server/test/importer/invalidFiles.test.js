@@ -23,6 +23,11 @@ const INVALID_FILES = {
   irs: [
     ['an empty file', '', /is empty/],
     ['a header alone', formatIrsFile([]), /no data rows/],
+    [
+      'an income with separators',
+      formatIrsFile([{ income: '"1,200"' }]),
+      /row 2: INCOME_AMT must be a number/,
+    ],
     ['another register', formatOperatorFile(ROWS), /Missing columns: EIN, SUB/],
     ['a truncated row', formatIrsFile(ROWS).slice(0, -25), /row 31 .*cut off/],
     [
@@ -98,7 +103,12 @@ const INVALID_FILES = {
     [
       'a rounded number',
       `${HEADER}TR,1.23E+11,Umut\n`,
-      /rounded registration_no/,
+      /reformatted registration_no/,
+    ],
+    [
+      'a number with decimals',
+      `${HEADER}TR,1234.0,Umut\n`,
+      /reformatted registration_no/,
     ],
     [
       'an unquoted delimiter',

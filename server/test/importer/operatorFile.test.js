@@ -30,6 +30,7 @@ for (const [variant, content] of Object.entries({
   'quoted fields and semicolons':
     '"country";"registration_no";"name"\n"TR";"007";"Işık, Umut Derneği"\n',
   tabs: 'country\tnote\tregistration_no\tname\nTR\t\t007\tIşık, Umut Derneği\n',
+  'a semicolon before a closing quote': `${HEADER},note\n${ROW},"a, b;"\n`,
   'a separator hint': `sep=,\n${HEADER}\n${ROW}\n`,
   'title rows': `Charities; by name,,\n,,\n${HEADER}\n${ROW}\n`,
   'blank rows': `\n${HEADER}\n\n,,\n${ROW}\n , ,\n\n`,

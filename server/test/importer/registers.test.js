@@ -103,6 +103,15 @@ test('ccni lists every status except Removed', async () => {
   assert.deepEqual(names, ['Late']);
 });
 
+test('a status is recognised in any case', async () => {
+  const names = await importAndListNames('ccni', [
+    { name: 'Open' },
+    { name: 'Closed', status: 'REMOVED' },
+  ]);
+
+  assert.deepEqual(names, ['Open']);
+});
+
 test('ccni decodes Windows-1252', async () => {
   const names = await importAndListNames(
     'ccni',

@@ -1,5 +1,10 @@
 import { readJsonRows } from '../readJsonRows.js';
-import { readIncome, readName, readRegistrationNo } from './fields.js';
+import {
+  hasValue,
+  readIncome,
+  readName,
+  readRegistrationNo,
+} from './fields.js';
 
 const FORMAT = {
   columns: [
@@ -14,7 +19,7 @@ const NUMBER_FORMAT = { pattern: /^\d{1,10}$/, description: 'a number' };
 function toCharity(row) {
   // A linked charity is a fund that shares the number of its main charity.
   if (
-    row.charity_registration_status !== 'Registered' ||
+    !hasValue(row, 'charity_registration_status', 'registered') ||
     Number(row.linked_charity_number) !== 0
   ) {
     return null;

@@ -1,16 +1,20 @@
 import { readDelimitedRows } from '../readDelimitedRows.js';
-import { readIncome, readName, readRegistrationNo } from './fields.js';
+import {
+  hasValue,
+  readIncome,
+  readName,
+  readRegistrationNo,
+} from './fields.js';
 
 const FORMAT = {
   encoding: 'windows-1252',
-  delimiters: [','],
   columns: ['Reg charity number', 'Charity name', 'Status', 'Total income'],
 };
 const NUMBER_FORMAT = { pattern: /^\d{6}$/, description: '6 digits' };
 
 function toCharity(row) {
   // Status also holds filing states, such as "Overdue: 64 days".
-  if (row.Status === 'Removed') {
+  if (hasValue(row, 'Status', 'removed')) {
     return null;
   }
   const registrationNo = readRegistrationNo(

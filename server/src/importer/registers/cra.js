@@ -1,5 +1,5 @@
 import { readDelimitedRows } from '../readDelimitedRows.js';
-import { readName, readRegistrationNo } from './fields.js';
+import { hasValue, readName, readRegistrationNo } from './fields.js';
 
 const FORMAT = {
   encoding: 'windows-1252',
@@ -22,8 +22,8 @@ const NUMBER_FORMAT = {
 
 function toCharity(row) {
   if (
-    row.Status !== 'Registered' ||
-    row['Type of qualified donee'] !== 'Charity' ||
+    !hasValue(row, 'Status', 'registered') ||
+    !hasValue(row, 'Type of qualified donee', 'charity') ||
     /suspended/i.test(row.Sanction)
   ) {
     return null;

@@ -1,17 +1,17 @@
-import { ImportError } from '../errors.js';
+import { createValueError, ImportError } from '../errors.js';
 import { readDelimitedRows } from '../readDelimitedRows.js';
 import { readName, readOptionalText, readRequiredText } from './fields.js';
 
 const FORMAT = {
   encoding: 'utf-8',
-  delimiters: [',', ';', '\t'],
   parserOptions: { ltrim: true },
   columns: ['country', 'registration_no', 'name'],
   optionalColumns: ['partner_account_id'],
   isSpreadsheet: true,
 };
 const MAX_NUMBER_LENGTH = 50;
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+// Such as 1.23E+11 or 1234.00.
+const REFORMATTED_NUMBER = /^\d([.,]\d+)?E\+\d+$|^\d+[.,]00?$/i;
 const REGION_NAMES = new Intl.DisplayNames('en', {
   type: 'region',
   fallback: 'none',
@@ -20,9 +20,7 @@ const REGION_NAMES = new Intl.DisplayNames('en', {
 function readCountry(row) {
   const code = readRequiredText(row, 'country').toUpperCase();
   if (!/^[A-Z]{2}$/.test(code) || !REGION_NAMES.of(code)) {
-    throw new ImportError(
-      `country must be a two-letter ISO code such as TR, but is ${JSON.stringify(row.country)}`,
-    );
+    throw createValueError(row, 'country', 'a two-letter ISO code such as TR');
   }
   // Resolves an alias, such as UK for GB.
   return new Intl.Locale(`und-${code}`).region;
@@ -30,9 +28,9 @@ function readCountry(row) {
 
 function readSpreadsheetNumber(row) {
   const text = readRequiredText(row, 'registration_no', MAX_NUMBER_LENGTH);
-  if (SCIENTIFIC_NOTATION.test(text)) {
+  if (REFORMATTED_NUMBER.test(text)) {
     throw new ImportError(
-      `the spreadsheet rounded registration_no to ${text}. Format the column as text and enter the number again`,
+      `the spreadsheet reformatted registration_no as ${text}. Format the column as text and enter the number again`,
     );
   }
   return text;

@@ -1,4 +1,5 @@
-import { ImportError } from '../errors.js';
+import { foldSearchText } from '../../../../src/domain/searchText.js';
+import { createValueError, ImportError } from '../errors.js';
 import { toReadableCase } from '../readableCase.js';
 
 const DEFAULT_MAX_LENGTH = 500;
@@ -31,15 +32,21 @@ export function readName(row, column, language = 'en') {
 export function readRegistrationNo(row, column, { pattern, description }) {
   const text = String(row[column]);
   if (!pattern.test(text)) {
-    throw new ImportError(
-      `${column} must be ${description}, but is ${JSON.stringify(text)}`,
-    );
+    throw createValueError(row, column, description);
   }
   return text;
 }
 
-/** Income only orders results, so a blank or malformed value counts as 0. */
+/** A blank or negative income counts as 0. */
 export function readIncome(row, column) {
-  const income = Math.round(Number(row[column]));
-  return Number.isSafeInteger(income) && income > 0 ? income : 0;
+  const income = Math.round(Number(row[column] ?? 0));
+  if (!Number.isSafeInteger(income)) {
+    throw createValueError(row, column, 'a number without separators');
+  }
+  return Math.max(income, 0);
+}
+
+/** Compares with the lower-case `expected`, ignoring case and punctuation. */
+export function hasValue(row, column, expected) {
+  return foldSearchText(String(row[column])) === expected;
 }

@@ -3,7 +3,6 @@ import { readIncome, readName, readRegistrationNo } from './fields.js';
 
 const FORMAT = {
   encoding: 'utf-8',
-  delimiters: [','],
   columns: [
     'EIN',
     'NAME',
