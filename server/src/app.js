@@ -17,7 +17,13 @@ import { pageRoutes } from './pages/routes.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
-const STATEMENT_TIMEOUT_MS = 10_000;
+const DATABASE_TIMEOUTS_MS = {
+  statement_timeout: 10_000,
+  // Releases the row locks of a server copy that froze in a transaction.
+  idle_in_transaction_session_timeout: 10_000,
+  // Client-side, for a database host that vanishes without closing its sockets.
+  query_timeout: 12_000,
+};
 
 /**
  * Builds the API from the result of `readConfig`. The app owns its connection
@@ -36,9 +42,7 @@ export async function buildApp(config, { logStream } = {}) {
     // Requests on open connections are served until the server has drained.
     return503OnClosing: false,
   });
-  const pool = createPool(config.DATABASE_URL, {
-    statement_timeout: STATEMENT_TIMEOUT_MS,
-  });
+  const pool = createPool(config.DATABASE_URL, DATABASE_TIMEOUTS_MS);
   app.addHook('onClose', () => pool.end());
   const partner = createPartnerClient(config);
   const reconciler = createReconciler({

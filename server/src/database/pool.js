@@ -2,11 +2,22 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
-// Socket errors, SQLSTATE class 08 (connection exception), 57P01 to 57P03
-// (shutdown, crash, starting up) and 53300 (too many connections).
-const UNAVAILABLE_CODES = /^(ECONN\w+|ENOENT|EPIPE|08...|57P0[123]|53300)$/;
+const UNAVAILABLE_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EHOSTUNREACH',
+  'ENOENT',
+  'ENOTFOUND',
+  'EPIPE',
+  'ETIMEDOUT',
+  '53300', // too_many_connections
+  '57P01', // admin_shutdown
+  '57P02', // crash_shutdown
+  '57P03', // cannot_connect_now
+];
 // The errors that pg itself raises have no code.
-const UNAVAILABLE_MESSAGES = /^Connection terminated|when trying to connect$/;
+const UNAVAILABLE_MESSAGES =
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying)/;
 
 /** `options` are further pg.Pool options, such as `max`. */
 export function createPool(databaseUrl, options = {}) {
@@ -25,7 +36,7 @@ export function createPool(databaseUrl, options = {}) {
 
 export function isDatabaseUnavailable(error) {
   return (
-    UNAVAILABLE_CODES.test(error.code ?? '') ||
+    UNAVAILABLE_CODES.includes(error.code) ||
     UNAVAILABLE_MESSAGES.test(error.message)
   );
 }
