@@ -34,6 +34,7 @@ body {
   font-size: 0.875rem;
   font-weight: 600;
   text-align: center;
+  text-wrap: balance;
 }
 
 .partner-name,

@@ -50,7 +50,7 @@ const tr = {
   paidOn: 'Ödeme tarihi',
   open: {
     title: 'Bağışın',
-    message: 'Tek ödeme, aşağıdaki tüm kurumları kapsar.',
+    message: 'Tek ödeme, aşağıdaki tüm kuruluşları kapsar.',
   },
   processing: {
     title: 'Banka bekleniyor',

@@ -94,6 +94,7 @@ footer,
     linear-gradient(110deg, #0a3d62, #0b7a8c);
   color: #fff;
   text-align: center;
+  text-wrap: balance;
 }
 
 h1 {
@@ -108,13 +109,15 @@ h1 {
   fill: none;
   stroke-width: 5;
   stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
-.rays {
+.rays,
+.heart {
   stroke: var(--dawn);
 }
 
-.heart {
+.paid .heart {
   fill: var(--dawn);
 }
 

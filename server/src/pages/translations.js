@@ -54,7 +54,7 @@ const tr = {
   receiptReference: 'Makbuz numarası',
   verifyReceipt: 'Makbuzu doğrula',
   notice:
-    'Dawnate, listelenen hayır kurumlarıyla bağlantılı değildir ve vergi indirimi konusunda hiçbir iddiada bulunmaz.',
+    'Dawnate, listelenen kuruluşlarla bağlantılı değildir ve vergi indirimi konusunda herhangi bir iddiada bulunmaz.',
   paid: {
     title: 'Teşekkürler',
     message: 'Ertelemelerin bağışa dönüştü. Biz hiç pay almıyoruz.',
@@ -103,7 +103,7 @@ const ar = {
   receiptReference: 'رقم الإيصال',
   verifyReceipt: 'تحقّق من الإيصال',
   notice:
-    'لا يرتبط Dawnate بالجمعيات الخيرية المدرجة، ولا يدّعي أن التبرعات قابلة للخصم الضريبي.',
+    'لا يرتبط Dawnate بالجمعيات المدرجة، ولا يقدّم أي ادعاء بشأن الخصم الضريبي.',
   paid: {
     title: 'شكرًا لك',
     message: 'تحوّلت غفواتك إلى عطاء. نحن لا نأخذ أي عمولة.',
