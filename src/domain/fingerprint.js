@@ -1,60 +1,60 @@
+import { sampleGrid } from './grayImage.js';
+import { getHammingDistance } from './hashDistance.js';
+import { computeFeatureMaps } from './photoFeatures.js';
 import { hashWindows, WINDOW_CELLS } from './windowHash.js';
-import { createLuminanceImage, resampleImage } from './grayImage.js';
+
+export { findSpotDefect } from './photoFeatures.js';
 
 export const MAX_MATCH_DISTANCE = 12;
 
-const CROP_FRACTION = 0.65;
-const MAX_SHIFT_CELLS = 3;
-const SCALES = [0.87, 1, 1.15];
-const ROTATIONS_DEGREES = [-5, 0, 5];
+// A spot is its central crop; the margin leaves room for a retake to be off center.
+const CROP_FRACTION = 0.8;
+const SPOT_FRAMING = { scale: 1, rotationDegrees: 0, maxShiftCells: 0 };
 
-function preprocessImage(image) {
-  const luminance = createLuminanceImage(image);
-  return {
-    ...luminance,
-    values: luminance.values.map(value => Math.log(value + 2)),
-  };
-}
+// Each crop is also a chance for a wrong spot to match, so only likely ones are
+// tried. A cell is 5% of the image.
+const RETAKE_FRAMINGS = [
+  { scale: 1, rotationDegrees: 0, maxShiftCells: 4 },
+  { scale: 0.87, rotationDegrees: 0, maxShiftCells: 4 },
+  { scale: 1.15, rotationDegrees: 0, maxShiftCells: 3 },
+  { scale: 1, rotationDegrees: -7, maxShiftCells: 3 },
+  { scale: 1, rotationDegrees: 7, maxShiftCells: 3 },
+  { scale: 0.76, rotationDegrees: 0, maxShiftCells: 3 },
+  { scale: 1.32, rotationDegrees: 0, maxShiftCells: 2 },
+];
 
-function hashCrops(grayImage, scale, rotationDegrees, shiftCells) {
-  const size = WINDOW_CELLS + 2 * shiftCells;
-  const cellFraction = (CROP_FRACTION * scale) / WINDOW_CELLS;
-  return hashWindows(
-    resampleImage(grayImage, { size, cellFraction, rotationDegrees }),
+function hashCrops(featureMaps, { scale, rotationDegrees, maxShiftCells }) {
+  const size = WINDOW_CELLS + 2 * maxShiftCells;
+  const cellFraction = (scale * CROP_FRACTION) / WINDOW_CELLS;
+  const grids = featureMaps.map(featureMap =>
+    sampleGrid(featureMap, { size, cellFraction, rotationDegrees }),
   );
+  return hashWindows(grids, maxShiftCells);
 }
 
+/**
+ * Returns a spot's 64-bit perceptual hash as 16 hexadecimal digits. Hashes are
+ * persisted, so a change to the result invalidates every registered spot.
+ *
+ * @param {{ width: number, height: number, data: Uint8Array }} image RGBA, 64 px on the long side.
+ */
 export function fingerprint(image) {
-  return hashCrops(preprocessImage(image), 1, 0, 0)[0];
+  const [hash] = hashCrops(computeFeatureMaps(image), SPOT_FRAMING);
+  return hash;
 }
 
+/** Returns the fingerprints that `image` would have if shifted, scaled or rotated slightly. */
 export function retakeFingerprints(image) {
-  const grayImage = preprocessImage(image);
-  return SCALES.flatMap(scale =>
-    ROTATIONS_DEGREES.flatMap(rotationDegrees =>
-      hashCrops(grayImage, scale, rotationDegrees, MAX_SHIFT_CELLS),
+  const featureMaps = computeFeatureMaps(image);
+  return RETAKE_FRAMINGS.flatMap(framing => hashCrops(featureMaps, framing));
+}
+
+/** Tests whether any retake fingerprint of `image` is within MAX_MATCH_DISTANCE of `hash`. */
+export function matchesSpot(hash, image) {
+  const featureMaps = computeFeatureMaps(image);
+  return RETAKE_FRAMINGS.some(framing =>
+    hashCrops(featureMaps, framing).some(
+      candidate => getHammingDistance(hash, candidate) <= MAX_MATCH_DISTANCE,
     ),
   );
-}
-
-export function getHammingDistance(firstHash, secondHash) {
-  const difference = BigInt(`0x${firstHash}`) ^ BigInt(`0x${secondHash}`);
-  return difference.toString(2).replaceAll('0', '').length;
-}
-
-export function matchesSpot(hash, image) {
-  return retakeFingerprints(image).some(
-    candidate => getHammingDistance(hash, candidate) <= MAX_MATCH_DISTANCE,
-  );
-}
-
-export function findSpotDefect(image) {
-  const { values } = createLuminanceImage(image);
-  values.sort();
-  const shadow = values[Math.floor(values.length * 0.05)];
-  const highlight = values[Math.floor(values.length * 0.95)];
-  if (highlight < 40) {
-    return 'dark';
-  }
-  return highlight - shadow < 20 ? 'featureless' : null;
 }
