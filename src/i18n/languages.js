@@ -5,6 +5,10 @@ export const LANGUAGES = {
   ar: { name: 'العربية', defaultTag: 'ar-EG', isRightToLeft: true },
 };
 
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(
+  ([code, { name }]) => ({ value: code, label: name, language: code }),
+);
+
 // From CLDR's week data, which Hermes lacks. Other regions start on Monday.
 const SATURDAY_REGIONS = 'AF BH DJ DZ EG IQ IR JO KW LY OM QA SD SY'.split(' ');
 const SUNDAY_REGIONS = (

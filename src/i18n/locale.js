@@ -24,20 +24,27 @@ function createTranslateFunction(language, languageTag) {
   return i18n.t;
 }
 
+function joinWith(separator) {
+  return parts => parts.filter(Boolean).join(separator);
+}
+
 /** Returns `t` and every formatter, for screens and notifications alike. */
 export function createLocale(language, deviceLocale) {
   const languageTag = chooseLanguageTag(language, deviceLocale);
+  const { isRightToLeft } = LANGUAGES[language];
   const firstWeekday = getFirstWeekday(deviceLocale);
   const t = createTranslateFunction(language, languageTag);
   const locale = {
     t,
     language,
     languageTag,
-    isRightToLeft: LANGUAGES[language].isRightToLeft,
+    isRightToLeft,
     uses24HourClock: deviceLocale.uses24HourClock,
     weekOrder: createRange(7).map(index => (firstWeekday + index) % 7),
-    joinDetails: (...details) =>
-      details.filter(Boolean).join(t('common.detailSeparator')),
+    joinList: joinWith(t('common.listSeparator')),
+    joinDetails: joinWith(t('common.detailSeparator')),
+    // The marks keep "12-345" from reading "345-12" in right-to-left text.
+    formatCode: code => (isRightToLeft ? `\u202a${code}\u202c` : code),
     ...createNumberFormatters(languageTag),
   };
   return {

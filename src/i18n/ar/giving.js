@@ -5,7 +5,6 @@ export default {
     clear: 'مسح البحث',
     country: 'البلد',
     allCountries: 'كل البلدان',
-    number: 'رقم {{number}}',
     default: 'الافتراضية',
     chosen: 'مختارة',
     defaultSet: 'أصبحت {{charity}} الجمعية الافتراضية للمنبهات الجديدة.',

@@ -5,7 +5,6 @@ export default {
     clear: 'Clear search',
     country: 'Country',
     allCountries: 'All countries',
-    number: 'No. {{number}}',
     default: 'Default',
     chosen: 'Chosen',
     defaultSet: '{{charity}} is now the default for new alarms.',

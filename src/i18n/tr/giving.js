@@ -5,7 +5,6 @@ export default {
     clear: 'Aramayı temizle',
     country: 'Ülke',
     allCountries: 'Tüm ülkeler',
-    number: 'No. {{number}}',
     default: 'Varsayılan',
     chosen: 'Seçili',
     defaultSet: 'Yeni alarmlar için varsayılan kuruluş: {{charity}}',

@@ -26,7 +26,7 @@ export const historySlice = createSlice({
         ...rest,
         items: mergeById(archive.items, items),
         loadedMonths: [...archive.loadedMonths, ...loadedMonths],
-        status: 'ready',
+        status: rest.unreadableMonths.length > 0 ? 'failed' : 'ready',
       };
     },
     listingFailed(state, action) {

@@ -1,0 +1,5 @@
+export { GRADIENTS, TINTS } from './colors.js';
+export { createTiming } from './motion.js';
+export { RADIUS, SHADOW, SIZE, SPACE } from './spacing.js';
+export { createThemedStyles, useColors, useIsDark } from './themedStyles.js';
+export { TEXT_STYLES, TEXT_VARIANTS } from './typography.js';
