@@ -13,10 +13,10 @@ CREATE INDEX ON search_entries (search_name, rank, country);
 CREATE INDEX ON search_entries (search_number, rank, country);
 
 -- A term is a prefix of a word, or a country. Its posting list holds the ranks
--- of the charities that have it (src/charities/postingList.js).
+-- of the charities that have it (src/charities/postingFormat.js).
 CREATE TABLE search_terms (
   term text COLLATE "C" PRIMARY KEY,
-  is_bitmap boolean NOT NULL DEFAULT false,
+  format text NOT NULL DEFAULT 'unsorted',
   postings bytea NOT NULL
 );
 -- Decompressing a posting list takes longer than reading it uncompressed.
@@ -25,7 +25,6 @@ ALTER TABLE search_terms ALTER postings SET STORAGE EXTERNAL;
 -- One row. Ranks below well_known_count belong to well-known charities.
 CREATE TABLE search_index (
   version uuid NOT NULL DEFAULT gen_random_uuid(),
-  entry_count integer NOT NULL DEFAULT 0,
   well_known_count integer NOT NULL DEFAULT 0
 );
 INSERT INTO search_index DEFAULT VALUES;

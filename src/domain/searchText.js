@@ -49,9 +49,13 @@ export function foldSearchText(text) {
     .replace(INITIALISM_PERIODS, '$1')
     .replace(/&/g, ' and ')
     .split(SEPARATORS)
-    .map(word => word.replace(ARABIC_ARTICLE, ''))
+    .map(removeArabicArticle)
     .filter(Boolean)
     .join(' ');
+}
+
+export function removeArabicArticle(word) {
+  return word.replace(ARABIC_ARTICLE, '');
 }
 
 // Both Arabic digit ranges start at a multiple of 16.

@@ -1,93 +1,116 @@
 /**
- * An ascending set of ranks.
+ * A set of ranks: an ascending array, or a bitmap in which bit `rank & 31` of
+ * element `rank >> 5` is set. All bitmaps of one index have the same length.
  *
- * @typedef {object} PostingList
- * @property {number} size An upper bound on the number of ranks.
- * @property {(rank: number) => number} findNext Returns the first member that
- *   is at least `rank`, or Infinity.
+ * @typedef {{ ranks: Int32Array } | { bitmap: Int32Array }} PostingList
  */
 
-const BYTES_PER_RANK = 4;
+// How far intersectArrays jumps ahead in the longer array.
+const SKIP_LENGTH = 16;
 
-/** Decodes concatenated big-endian integers, as `int4send` writes them. */
-function decodeRanks(buffer) {
-  const ranks = new Int32Array(buffer.length / BYTES_PER_RANK);
-  for (let index = 0; index < ranks.length; index++) {
-    ranks[index] = buffer.readInt32BE(index * BYTES_PER_RANK);
+function intersectArrays(shorter, longer) {
+  const ranks = new Int32Array(shorter.length);
+  let count = 0;
+  let cursor = 0;
+  for (let index = 0; index < shorter.length; index++) {
+    const rank = shorter[index];
+    while (
+      cursor + SKIP_LENGTH < longer.length &&
+      longer[cursor + SKIP_LENGTH] <= rank
+    ) {
+      cursor += SKIP_LENGTH;
+    }
+    while (cursor + 1 < longer.length && longer[cursor] < rank) {
+      cursor += 1;
+    }
+    if (longer[cursor] === rank) {
+      ranks[count++] = rank;
+    }
   }
-  return ranks;
+  return { ranks: ranks.subarray(0, count) };
 }
 
-function createArrayList(sortedRanks) {
-  function findNext(rank) {
-    let low = 0;
-    let high = sortedRanks.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (sortedRanks[middle] < rank) {
-        low = middle + 1;
-      } else {
-        high = middle;
+function intersectArrayWithBitmap(candidates, bitmap) {
+  const ranks = new Int32Array(candidates.length);
+  let count = 0;
+  for (let index = 0; index < candidates.length; index++) {
+    const rank = candidates[index];
+    if (bitmap[rank >> 5] & (1 << (rank & 31))) {
+      ranks[count++] = rank;
+    }
+  }
+  return { ranks: ranks.subarray(0, count) };
+}
+
+function intersectBitmaps(first, second) {
+  const bitmap = new Int32Array(first.length);
+  for (let index = 0; index < bitmap.length; index++) {
+    bitmap[index] = first[index] & second[index];
+  }
+  return { bitmap };
+}
+
+/** Orders arrays by length, and before bitmaps. */
+function compareLists(first, second) {
+  const getSortKey = list => list.ranks?.length ?? Number.MAX_SAFE_INTEGER;
+  return getSortKey(first) - getSortKey(second);
+}
+
+function intersectPair(first, second) {
+  const [shorter, longer] = [first, second].sort(compareLists);
+  if (shorter.bitmap) {
+    return intersectBitmaps(shorter.bitmap, longer.bitmap);
+  }
+  return longer.bitmap
+    ? intersectArrayWithBitmap(shorter.ranks, longer.bitmap)
+    : intersectArrays(shorter.ranks, longer.ranks);
+}
+
+export const EMPTY_LIST = { ranks: new Int32Array(0) };
+
+export function intersectLists(lists) {
+  return lists.toSorted(compareLists).reduce(intersectPair);
+}
+
+/**
+ * For each of two or more lists, returns the intersection of all the others.
+ * Adding lists from the shortest up shares the expensive first intersections.
+ */
+export function intersectOtherLists(lists) {
+  const [first, second, ...rest] = [...lists.keys()].sort((a, b) =>
+    compareLists(lists[a], lists[b]),
+  );
+  const results = new Map([
+    [first, lists[second]],
+    [second, lists[first]],
+  ]);
+  let previous = second;
+  for (const current of rest) {
+    const withoutCurrent = intersectPair(
+      results.get(previous),
+      lists[previous],
+    );
+    for (const [index, result] of results) {
+      results.set(index, intersectPair(result, lists[current]));
+    }
+    results.set(current, withoutCurrent);
+    previous = current;
+  }
+  return lists.map((_, index) => results.get(index));
+}
+
+/** Returns the lowest `limit` ranks of a list, as an array. */
+export function takeRanks({ ranks, bitmap }, limit) {
+  if (ranks) {
+    return Array.from(ranks.subarray(0, limit));
+  }
+  const result = [];
+  for (let index = 0; index < bitmap.length && result.length < limit; index++) {
+    for (let bit = 0; bit < 32 && bitmap[index] !== 0; bit++) {
+      if (bitmap[index] & (1 << bit)) {
+        result.push(index * 32 + bit);
       }
     }
-    return low < sortedRanks.length ? sortedRanks[low] : Infinity;
   }
-  return { size: sortedRanks.length, findNext };
-}
-
-function createBitmapList(bitmap) {
-  const bitCount = bitmap.length * 8;
-  function findNext(firstRank) {
-    let rank = firstRank;
-    while (rank < bitCount) {
-      const remainingBits = bitmap[rank >> 3] >> (rank & 7);
-      if (remainingBits & 1) {
-        return rank;
-      }
-      rank += remainingBits === 0 ? 8 - (rank & 7) : 1;
-    }
-    return Infinity;
-  }
-  return { size: bitCount, findNext };
-}
-
-/** The ranks from 0 to `size` - 1. */
-export function createRangeList(size) {
-  return { size, findNext: rank => (rank < size ? rank : Infinity) };
-}
-
-export const EMPTY_LIST = createRangeList(0);
-
-/** `postings` is a bitmap, or ranks in any order and possibly repeated. */
-export function decodePostingList({ postings, isBitmap }) {
-  return isBitmap
-    ? createBitmapList(postings)
-    : createArrayList(decodeRanks(postings).sort());
-}
-
-export function convertToBitmap(postings, byteLength) {
-  const bitmap = Buffer.alloc(byteLength);
-  for (const rank of decodeRanks(postings)) {
-    bitmap[rank >> 3] |= 1 << (rank & 7);
-  }
-  return bitmap;
-}
-
-/** Returns the first `limit` ranks that are in every one of `lists`. */
-export function intersectLists(lists, limit) {
-  const [shortest, ...others] = lists.toSorted((a, b) => a.size - b.size);
-  const ranks = [];
-  let candidate = shortest.findNext(0);
-  while (candidate !== Infinity && ranks.length < limit) {
-    let next = candidate;
-    for (let index = 0; index < others.length && next === candidate; index++) {
-      next = others[index].findNext(candidate);
-    }
-    if (next === candidate) {
-      ranks.push(candidate);
-      next += 1;
-    }
-    candidate = shortest.findNext(next);
-  }
-  return ranks;
+  return result.slice(0, limit);
 }

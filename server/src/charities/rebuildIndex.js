@@ -1,9 +1,11 @@
 import { LEADING_ENGLISH_ARTICLE } from '../../../src/domain/searchText.js';
 import { COUNTRY_TERM_PREFIX } from './indexReader.js';
-import { convertToBitmap } from './postingList.js';
+import { decodePostingList, encodePostingList } from './postingFormat.js';
 
 // Yearly, in the register's own currency.
 const MIN_WELL_KNOWN_INCOME = 1_000_000;
+// Shorter lists are too many to rewrite, and are quickly sorted when read.
+const MAX_UNSORTED_BYTES = 4096;
 
 const RANK_CHARITIES = `
   CREATE TEMPORARY TABLE ranked_charities ON COMMIT DROP AS
@@ -33,31 +35,31 @@ const INSERT_PREFIX_TERMS = `
 
 const INSERT_COUNTRY_TERMS = `
   INSERT INTO search_terms (term, postings)
-  SELECT $1 || country, string_agg(int4send(rank), '')
-  FROM ranked_charities
-  GROUP BY country`;
+  SELECT term, string_agg(int4send(rank), '')
+  FROM ranked_charities, unnest(ARRAY[$1, $1 || country]) AS term
+  GROUP BY term`;
 
 const UPDATE_SUMMARY = `
   UPDATE search_index
   SET version = DEFAULT,
-      entry_count = $1,
-      well_known_count = (SELECT count(*) FROM ranked_charities WHERE income >= $2)`;
+      well_known_count = (SELECT count(*) FROM ranked_charities WHERE income >= $1)`;
 
-/** Converts each posting list that is smaller as a bitmap, one at a time. */
-async function convertLongLists(client, entryCount) {
-  const bitmapBytes = Math.ceil(entryCount / 8);
+/** Reads one list at a time, which bounds the memory of an import. */
+async function encodeLongLists(client, entryCount) {
   const longLists = await client.query(
     'SELECT term FROM search_terms WHERE length(postings) > $1',
-    [bitmapBytes],
+    [MAX_UNSORTED_BYTES],
   );
   for (const { term } of longLists.rows) {
     const { rows } = await client.query(
-      'SELECT postings FROM search_terms WHERE term = $1',
+      'SELECT format, postings FROM search_terms WHERE term = $1',
       [term],
     );
+    const list = decodePostingList(rows[0]);
+    const { format, postings } = encodePostingList(list, entryCount);
     await client.query(
-      'UPDATE search_terms SET is_bitmap = true, postings = $2 WHERE term = $1',
-      [term, convertToBitmap(rows[0].postings, bitmapBytes)],
+      'UPDATE search_terms SET format = $2, postings = $3 WHERE term = $1',
+      [term, format, postings],
     );
   }
 }
@@ -72,6 +74,6 @@ export async function rebuildIndex(client) {
   await client.query(INSERT_PREFIX_TERMS);
   await client.query(INSERT_COUNTRY_TERMS, [COUNTRY_TERM_PREFIX]);
   await client.query('ANALYZE charities, search_entries, search_terms');
-  await convertLongLists(client, entryCount);
-  await client.query(UPDATE_SUMMARY, [entryCount, MIN_WELL_KNOWN_INCOME]);
+  await encodeLongLists(client, entryCount);
+  await client.query(UPDATE_SUMMARY, [MIN_WELL_KNOWN_INCOME]);
 }

@@ -1,6 +1,7 @@
 import { MAX_QUERY_LENGTH } from '../../../src/domain/searchText.js';
 import { ApiError } from '../http/errors.js';
-import { createCharitySearch, MAX_PAGE } from './search.js';
+import { MAX_PAGE } from './limits.js';
+import { createCharitySearch } from './search.js';
 
 const SEARCH_SCHEMA = {
   querystring: {
@@ -31,7 +32,7 @@ export async function charityRoutes(app, { pool }) {
     return searchCharities({
       query,
       page: parsePage(page),
-      country: country.toUpperCase() || null,
+      country: country.toUpperCase(),
     });
   });
 }

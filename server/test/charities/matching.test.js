@@ -40,6 +40,7 @@ const QUERIES_BY_FIRST_RESULT = {
   'جمعية إشراقة الأمل الخيرية': {
     'letter variants and no article': 'اشراقه امل',
     'vowel marks': 'الأَمَل',
+    'a typo in the article': 'إشراقة لاخيرية',
     'an Arabic typo': 'اسراقة',
   },
   'St Aldwyn’s Children’s Hospice': {

@@ -75,3 +75,12 @@ test('corrections are omitted when exact matches fill a page', async () => {
 
   assert.equal(names.length, 20);
 });
+
+test('a mistyped whole name precedes longer corrected matches', async () => {
+  const [firstName] = await searchRows('hope foundaton', [
+    ...createNumberedRows('New Hope Foundation', 40, { income: 900 }),
+    { name: 'Hope Foundation' },
+  ]);
+
+  assert.equal(firstName, 'Hope Foundation');
+});

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 
 import { matchesCharity } from '../../../src/domain/searchText.js';
-import { PAGE_SIZE } from '../../src/charities/search.js';
+import { PAGE_SIZE } from '../../src/charities/limits.js';
 import { createTestDirectory } from '../support/directory.js';
 import { formatCcewFile, formatIrsFile } from '../support/registerFiles.js';
 

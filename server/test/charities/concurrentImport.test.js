@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 
-import { openIndexReader } from '../../src/charities/indexReader.js';
+import { SELECT_POSTINGS } from '../../src/charities/indexStatements.js';
 import { rebuildIndex } from '../../src/charities/rebuildIndex.js';
+import { createCharitySearch } from '../../src/charities/search.js';
 import { runTransaction } from '../../src/database/pool.js';
 import { createTestDirectory } from '../support/directory.js';
 import { createRows, formatIrsFile } from '../support/registerFiles.js';
@@ -27,15 +28,26 @@ test('a search during an uncommitted rebuild reads the previous index', async ()
   assert.deepEqual(names, ['Birch Fund']);
 });
 
-test('an import that commits during a search does not change its ranks', async () => {
+test('a search is correct when an import reassigns ranks between its statements', async () => {
   await importNames('Birch Fund');
-
-  const [charity] = await runTransaction(directory.pool, async client => {
-    const reader = await openIndexReader(client, new Map());
-    const ranks = await reader.findByName({ prefix: 'birch', limit: 1 });
-    await importNames('Birch Fund', 'Alder Fund');
-    return reader.readCharities(ranks);
+  const searchCharities = createCharitySearch({
+    async query(statement) {
+      const result = await directory.pool.query(statement);
+      if (statement.name === SELECT_POSTINGS.name) {
+        await importNames('Birch Fund', 'Alder Fund');
+      }
+      return result;
+    },
   });
 
-  assert.equal(charity.name, 'Birch Fund');
+  const { items } = await searchCharities({
+    query: 'birch',
+    page: 1,
+    country: '',
+  });
+
+  assert.deepEqual(
+    items.map(item => item.name),
+    ['Birch Fund'],
+  );
 });
