@@ -16,6 +16,7 @@ export default function ListRow({
   subtitle,
   subtitleIcon,
   trailing,
+  trailingLabel,
   onPress,
   ...touchableProps
 }) {
@@ -47,7 +48,7 @@ export default function ListRow({
   }
   return (
     <Touchable
-      label={joinList([title, subtitle])}
+      label={joinList([title, subtitle, trailingLabel])}
       onPress={onPress}
       {...touchableProps}
     >

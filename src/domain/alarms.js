@@ -47,8 +47,11 @@ export function requiresSubscription(record, { id, proofType = 'none' }) {
   );
 }
 
-/** Creates the alarm `fields.id`, or updates it if it exists. */
+/** Creates or updates the alarm `fields.id`, if the tier allows it. */
 export function upsertAlarm(record, fields, context) {
+  if (requiresSubscription(record, fields)) {
+    return record;
+  }
   const alarm = applyFields(record, fields, context.now);
   assertValidAlarm(alarm);
   return putAlarm(record, alarm, context);

@@ -24,6 +24,13 @@ export function findCheckout(record, checkoutId) {
   return listCheckouts(record).find(checkout => checkout.id === checkoutId);
 }
 
+export function getCheckoutStage({ isProcessing, isCancelRequested }) {
+  if (isProcessing) {
+    return 'processing';
+  }
+  return isCancelRequested ? 'cancelling' : 'open';
+}
+
 function findDonationOf(balance, donations) {
   return donations.find(({ balanceIds }) => balanceIds.includes(balance.id));
 }

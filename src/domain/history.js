@@ -1,4 +1,5 @@
 import { createRange } from './collections.js';
+import { MINUTE_MS } from './durations.js';
 import { addDays, getLocalDate, getLocalTime } from './localTime.js';
 import { listBillableSnoozes, sumByCurrency } from './totals.js';
 
@@ -15,6 +16,15 @@ function getWakeDate({ wokeAt, zone }) {
   return getLocalDate(wokeAt, zone);
 }
 
+/** Returns the local time of getting up or, without one, of the first ring. */
+export function getMorningTime({ wokeAt, firstRangAt, zone }) {
+  return getLocalTime(wokeAt ?? firstRangAt, zone);
+}
+
+export function getMinutesToWake({ wokeAt, firstRangAt }) {
+  return Math.max(0, Math.floor((wokeAt - firstRangAt) / MINUTE_MS));
+}
+
 function summarizeDay(mornings, localDate) {
   const snoozes = mornings
     .flatMap(morning => morning.snoozes)
@@ -24,11 +34,14 @@ function summarizeDay(mornings, localDate) {
     .filter(hasWokenUp)
     .filter(morning => getWakeDate(morning) === localDate)
     .sort((first, second) => first.wokeAt - second.wokeAt)
-    .map(morning => getLocalTime(morning.wokeAt, morning.zone));
-  const hasMorning = mornings.some(morning => morning.localDate === localDate);
+    .map(getMorningTime);
+  const ownMornings = mornings.filter(
+    morning => morning.localDate === localDate,
+  );
   return {
     localDate,
-    hasAlarm: hasMorning || snoozes.length + wakeTimes.length > 0,
+    hasAlarm: ownMornings.length + snoozes.length + wakeTimes.length > 0,
+    isMissed: ownMornings.length > 0 && !ownMornings.some(hasWokenUp),
     billableCount: billableSnoozes.length,
     overLimitCount: snoozes.length - billableSnoozes.length,
     pledged: sumByCurrency(billableSnoozes),

@@ -28,3 +28,9 @@ export function parseInteger(text, range) {
     ? Number(digits)
     : null;
 }
+
+/** Adds `delta` to a typed integer. Invalid text counts as 0. */
+export function stepInteger(text, delta, range) {
+  const value = parseInteger(text, { min: 0, max: Infinity }) ?? 0;
+  return clampToRange(value + delta, range);
+}

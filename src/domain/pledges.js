@@ -1,3 +1,4 @@
+import { findCharity } from './charities.js';
 import { mergeById } from './collections.js';
 import { getLocalDate, getMonth } from './localTime.js';
 
@@ -22,9 +23,19 @@ export function getBilledMinor({ billedByCurrency }, currency, month) {
   return billedByCurrency[currency]?.[month] ?? 0;
 }
 
-export function isWithinLimit(record, { currency, pledgeMinor }, localDate) {
+function isWithinLimit(record, { currency, pledgeMinor }, localDate) {
   const billedMinor = getBilledMinor(record, currency, getMonth(localDate));
   return billedMinor + pledgeMinor <= record.settings.monthlyLimitMinor;
+}
+
+/** Describes a snooze on any of `localDates`, never understating its cost. */
+export function describePledge(record, morning, localDates) {
+  return {
+    amountMinor: morning.pledgeMinor,
+    currency: morning.currency,
+    charityName: findCharity(record, morning.charityId)?.name ?? null,
+    isBillable: localDates.some(date => isWithinLimit(record, morning, date)),
+  };
 }
 
 export function countCoveredSnoozes(monthlyLimitMinor, pledgeMinor) {

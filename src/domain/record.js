@@ -2,6 +2,7 @@ import { getDefaultAmounts } from './currencies.js';
 import { createHistoryEntry, createMorning } from './morning.js';
 import { reduceMorning } from './morningMachine.js';
 import { advanceAlarm, setNextOccurrence } from './occurrences.js';
+import { removeUnusedSpots } from './spots.js';
 import { applyTier } from './tier.js';
 
 /**
@@ -84,5 +85,16 @@ function tickMornings(record, { now, zone }) {
 
 /** Applies everything that follows from the time and the zone alone. */
 export function advanceRecord(record, context) {
-  return tickMornings(openDueMornings(record, context), context);
+  return removeUnusedSpots(
+    tickMornings(openDueMornings(record, context), context),
+  );
+}
+
+export function removeArchivedItems(record, archivedIds) {
+  const isUnarchived = item => !archivedIds.includes(item.id);
+  return {
+    ...record,
+    closedMornings: record.closedMornings.filter(isUnarchived),
+    closedDonations: record.closedDonations.filter(isUnarchived),
+  };
 }

@@ -1,5 +1,9 @@
 import { mergeById } from './collections.js';
 
+export function findSpot({ spots }, spotId) {
+  return spots.find(spot => spot.id === spotId) ?? null;
+}
+
 export function addSpot(record, spot) {
   return { ...record, spots: mergeById(record.spots, [spot]) };
 }

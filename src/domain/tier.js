@@ -1,7 +1,7 @@
 const FREE_ALARM_COUNT = 1;
 const FREE_PROOF_TYPES = ['none', 'maths'];
 
-function isProofIncluded(proofType, { isPro }) {
+export function isProofIncluded(proofType, { isPro }) {
   return isPro || FREE_PROOF_TYPES.includes(proofType);
 }
 

@@ -18,6 +18,10 @@ export function listBillableSnoozes({ snoozes }) {
   return snoozes.filter(snooze => snooze.billable);
 }
 
+export function getPledgedMinor(morning) {
+  return sumAmounts(listBillableSnoozes(morning));
+}
+
 function listUnpaidBalances({ balances }) {
   return balances.filter(balance => balance.donationId === null);
 }

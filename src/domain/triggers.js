@@ -1,9 +1,8 @@
-import { findCharity } from './charities.js';
 import { createRange } from './collections.js';
-import { isDue, SECOND_MS } from './durations.js';
+import { isDue, MINUTE_MS, SECOND_MS } from './durations.js';
 import { getLocalDate } from './localTime.js';
 import { getRingId } from './morning.js';
-import { isWithinLimit } from './pledges.js';
+import { describePledge } from './pledges.js';
 import {
   getExpiry,
   getNextSoundAt,
@@ -43,9 +42,9 @@ export const RING_STYLES = {
 
 // A trigger carries enough to ring, and to recover its ring, without storage.
 function describeRing(morning, { record, zone }) {
-  // The month may change before the tap, and the label must never understate.
-  const isBillable = [morning.ringAt, getExpiry(morning)].some(instant =>
-    isWithinLimit(record, morning, getLocalDate(instant, zone)),
+  // The month may change between the ring and the tap.
+  const localDates = [morning.ringAt, getExpiry(morning)].map(instant =>
+    getLocalDate(instant, zone),
   );
   return {
     id: getRingId(morning),
@@ -60,12 +59,7 @@ function describeRing(morning, { record, zone }) {
     hasVibration: morning.hasVibration,
     hasRisingVolume: morning.hasRisingVolume,
     snoozeMinutes: morning.snoozeMinutes,
-    pledge: {
-      amountMinor: morning.pledgeMinor,
-      currency: morning.currency,
-      charityName: findCharity(record, morning.charityId)?.name ?? null,
-      isBillable,
-    },
+    pledge: describePledge(record, morning, localDates),
   };
 }
 
@@ -126,4 +120,21 @@ export function listRingTriggers(morning, options) {
 
 export function isTriggerSounding({ at, durationMs }, now) {
   return isDue(at, now) && !isDue(at + durationMs, now);
+}
+
+/** Snoozes a trigger without a record, and therefore without a pledge. */
+export function createFreeSnoozeTrigger({ ring }, now, ringStyle) {
+  const ringAt = now + ring.snoozeMinutes * MINUTE_MS;
+  const fields = {
+    ...ring,
+    ringAt,
+    ringIndex: ring.ringIndex + 1,
+    attemptStartedAt: null,
+    pledge: null,
+  };
+  const period = {
+    ring: { ...fields, id: getRingId(fields) },
+    endAt: ringAt + SOUND_DURATION_MS,
+  };
+  return createTrigger(period, 'ring', ringAt, RING_STYLES[ringStyle]);
 }

@@ -24,6 +24,10 @@ export function createNumberFormatters(languageTag) {
     });
   }
 
+  function formatTotals(totals) {
+    return totals.map(total => formatMoney(total.amountMinor, total.currency));
+  }
+
   /** Formats an amount for a text field, in a form that parseAmount reads. */
   function formatAmount(amountMinor) {
     return formatWithOptions(amountMinor / 100, {
@@ -40,5 +44,11 @@ export function createNumberFormatters(languageTag) {
       .trim();
   }
 
-  return { formatNumber, formatMoney, formatAmount, formatCurrencySign };
+  return {
+    formatNumber,
+    formatMoney,
+    formatTotals,
+    formatAmount,
+    formatCurrencySign,
+  };
 }

@@ -1,3 +1,5 @@
+import { getPledgedMinor } from '../domain/totals.js';
+
 /** `pledge` is null for a snooze that cannot be recorded. */
 export function formatSnoozeLabel(pledge, { t, formatMoney }) {
   if (pledge === null) {
@@ -11,6 +13,17 @@ export function formatSnoozeLabel(pledge, { t, formatMoney }) {
 
 export function formatRingTitle({ isTest, label }, { t }) {
   return isTest ? t('ringing.testTitle') : label || t('ringing.defaultTitle');
+}
+
+export function formatSnoozeTally(morning, { t, formatMoney, joinDetails }) {
+  return joinDetails([
+    t('ringing.snoozesSoFar', { count: morning.snoozes.length }),
+    formatMoney(getPledgedMinor(morning), morning.currency),
+  ]);
+}
+
+export function formatAlarmName(alarm, { formatTime }) {
+  return `${formatTime(alarm)} ${alarm.label}`.trim();
 }
 
 function formatBody({ isTest, pledge }, { t }) {

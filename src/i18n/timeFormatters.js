@@ -1,16 +1,14 @@
+import { splitHour } from '../domain/clockFace.js';
 import { MINUTE_MS, SECOND_MS } from '../domain/durations.js';
 import { getLocalTime } from '../domain/localTime.js';
 
 export function createTimeFormatters({ t, formatNumber, uses24HourClock }) {
   /** Returns the digits apart from AM or PM, which is null on a 24-hour clock. */
   function formatTimeParts({ hour, minute }) {
-    const minutes = formatNumber(minute, 2);
-    if (uses24HourClock) {
-      return { digits: `${formatNumber(hour, 2)}:${minutes}`, period: null };
-    }
+    const { faceHour, period } = splitHour(hour, uses24HourClock);
     return {
-      digits: `${formatNumber(hour % 12 || 12)}:${minutes}`,
-      period: hour < 12 ? t('time.am') : t('time.pm'),
+      digits: `${formatNumber(faceHour, period ? 1 : 2)}:${formatNumber(minute, 2)}`,
+      period: period && t(`time.period.${period}`),
     };
   }
 
@@ -39,7 +37,7 @@ export function createTimeFormatters({ t, formatNumber, uses24HourClock }) {
   }
 
   function formatCountdown(durationMs) {
-    const seconds = Math.max(0, Math.ceil(durationMs / SECOND_MS));
+    const seconds = Math.max(0, Math.floor(durationMs / SECOND_MS));
     const minutes = Math.floor(seconds / 60);
     return `${formatNumber(minutes)}:${formatNumber(seconds % 60, 2)}`;
   }

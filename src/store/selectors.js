@@ -35,7 +35,11 @@ export const selectLocale = createSelector(
   createLocale,
 );
 
-export const selectNextAlarm = state => findNextAlarm(state.record.alarms);
+export const selectNextAlarmAt = state =>
+  findNextAlarm(state.record.alarms)?.nextFireAt ?? null;
+
+export const selectHasOpenMorning = (state, alarmId) =>
+  state.record.openMornings.some(morning => morning.alarmId === alarmId);
 
 /** The alarms as the tier runs them, by time of day. */
 export const selectAlarms = createSelector([selectRecord], record =>

@@ -1,4 +1,5 @@
 export { GRADIENTS, TINTS } from './colors.js';
+export { PROOF_ICONS } from './icons.js';
 export { createTiming } from './motion.js';
 export { RADIUS, SHADOW, SIZE, SPACE } from './spacing.js';
 export { createThemedStyles, useColors, useIsDark } from './themedStyles.js';

@@ -16,6 +16,7 @@ const ARABIC_FONTS = {
 
 // `maxScale` limits the system's text size for type that is already large.
 export const TEXT_VARIANTS = {
+  axis: { size: 11, weight: 'regular', maxScale: 1.1 },
   tab: { size: 11, weight: 'semiBold', maxScale: 1.1 },
   monogram: { size: 14, weight: 'semiBold', maxScale: 1.3 },
   caption: { size: 12, weight: 'regular' },
@@ -28,6 +29,7 @@ export const TEXT_VARIANTS = {
   amount: { size: 20, weight: 'bold' },
   title: { size: 24, weight: 'extraBold', maxScale: 1.5 },
   time: { size: 34, weight: 'bold', maxScale: 1.2 },
+  wheel: { size: 38, weight: 'regular', maxScale: 1.2 },
   display: { size: 38, weight: 'extraBold', maxScale: 1.2 },
   hero: { size: 52, weight: 'extraBold', maxScale: 1 },
   clock: { size: 92, weight: 'extraBold', maxScale: 1 },

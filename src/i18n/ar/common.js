@@ -19,8 +19,10 @@ export default {
     close: 'إغلاق',
   },
   time: {
-    am: 'ص',
-    pm: 'م',
+    period: {
+      am: 'ص',
+      pm: 'م',
+    },
     days_zero: '{{count, number}} يوم',
     days_one: 'يوم واحد',
     days_two: 'يومين',

@@ -48,6 +48,7 @@ export default {
   bedside: {
     title: 'Bedside mode',
     hint: 'Leave this on with your phone charging. It rings even on silent.',
+    rowHint: 'A dim clock that rings even on silent',
     exit: 'Leave bedside mode',
   },
   editor: {
@@ -66,6 +67,7 @@ export default {
     period: 'AM or PM',
     repeat: 'Repeat',
     ringsIn: 'Rings in {{duration}}',
+    enterTime: 'Enter a time.',
     saved: 'Alarm set. It rings in {{duration}}.',
     savedPaused: 'Saved. This alarm stays paused without Plus.',
     pausedBody:
@@ -81,6 +83,7 @@ export default {
       '{{amount}} a snooze. Your limit covers {{count, number}} a month.',
     pledgeOverLimit:
       '{{amount}} a snooze. That is above your monthly limit, so nothing would be billed.',
+    pledgeRange: 'From {{min}} to {{max}} a snooze.',
     noCharityHint: 'Pledges wait until you pick one',
     tone: 'Tone',
     toneHint: 'From gentle to harsh. Tap one to hear it.',

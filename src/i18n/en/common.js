@@ -19,8 +19,10 @@ export default {
     close: 'Close',
   },
   time: {
-    am: 'AM',
-    pm: 'PM',
+    period: {
+      am: 'AM',
+      pm: 'PM',
+    },
     days_one: '{{count, number}} day',
     days_other: '{{count, number}} days',
     hours_one: '{{count, number}} h',

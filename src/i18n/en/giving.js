@@ -9,16 +9,22 @@ export default {
     chosen: 'Chosen',
     defaultSet: '{{charity}} is now the default for new alarms.',
     unpayable: 'Can no longer receive donations',
-    offlineTitle: 'Charity search needs a connection',
-    offlineBody: 'Until then, you can pick a charity you have chosen before.',
-    failedTitle: 'Charities could not be loaded',
-    failedBody: 'Check your connection and try again.',
-    noResultsTitle: 'No charities found',
-    noResultsBody:
-      'Try fewer words, another country or the registration number.',
-    noSavedTitle: 'No saved charities to show',
-    noSavedBody:
-      'Your alarms still ring, and their pledges wait for your choice.',
+    offline: {
+      title: 'Charity search needs a connection',
+      body: 'Until then, you can pick a charity you have chosen before.',
+    },
+    failed: {
+      title: 'Charities could not be loaded',
+      body: 'Check your connection and try again.',
+    },
+    noResults: {
+      title: 'No charities found',
+      body: 'Try fewer words, another country or the registration number.',
+    },
+    noSaved: {
+      title: 'No saved charities to show',
+      body: 'Your alarms still ring, and their pledges wait for your choice.',
+    },
   },
   country: {
     AE: 'United Arab Emirates',
@@ -35,7 +41,8 @@ export default {
     unsent: 'Pledged, not yet sent',
     nothingToSend: 'Nothing to send. Your snoozes add up here.',
     waitingForCharity: 'Waiting for a charity',
-    unpayableCharity: '{{charity}} can no longer be paid',
+    unassigned: 'Decide where {{amount}} should go',
+    unpayableCharity: '{{charity}} can no longer be paid. Move its {{amount}}.',
     send: 'Send donations',
     paymentNote:
       'One payment on our partner’s secure page. We take no cut and never see your card.',
@@ -54,17 +61,19 @@ export default {
     linkFailed: 'That page could not be opened.',
   },
   checkout: {
-    open: {
-      title: 'Awaiting confirmation',
-      body: 'These pledges are held for this payment, so they can’t be paid twice.',
-    },
-    processing: {
-      title: 'Bank payment under way',
-      body: 'It can take up to two weeks. There is nothing you need to do.',
-    },
-    cancelling: {
-      title: 'Cancelling',
-      body: 'These pledges are released as soon as our partner confirms.',
+    stage: {
+      open: {
+        title: 'Awaiting confirmation',
+        body: 'These pledges are held for this payment, so they can’t be paid twice.',
+      },
+      processing: {
+        title: 'Bank payment under way',
+        body: 'It can take up to two weeks. There is nothing you need to do.',
+      },
+      cancelling: {
+        title: 'Cancelling',
+        body: 'These pledges are released as soon as our partner confirms.',
+      },
     },
     resume: 'Resume',
     notice: {

@@ -48,6 +48,7 @@ export default {
   bedside: {
     title: 'Başucu modu',
     hint: 'Telefonun şarjdayken bu ekranı açık bırak. Sessizde bile çalar.',
+    rowHint: 'Sessizde bile çalan loş bir saat',
     exit: 'Başucu modundan çık',
   },
   editor: {
@@ -66,6 +67,7 @@ export default {
     period: 'Öğleden önce ya da sonra',
     repeat: 'Tekrar',
     ringsIn: '{{duration}} sonra çalar',
+    enterTime: 'Bir saat gir.',
     saved: 'Alarm kuruldu. {{duration}} sonra çalacak.',
     savedPaused: 'Kaydedildi. Bu alarm Plus olmadan duraklatılmış kalır.',
     pausedBody:
@@ -81,6 +83,7 @@ export default {
       'Erteleme başına {{amount}}. Sınırın ayda {{count, number}} ertelemeye yeter.',
     pledgeOverLimit:
       'Erteleme başına {{amount}}. Bu, aylık sınırını aştığı için hiçbir erteleme ödemeye eklenmez.',
+    pledgeRange: 'Erteleme başına {{min}} ile {{max}} arası.',
     noCharityHint: 'Seçene kadar bağış sözlerin bekler',
     tone: 'Zil sesi',
     toneHint: 'Yumuşaktan serte. Dinlemek için dokun.',

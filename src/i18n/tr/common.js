@@ -19,8 +19,10 @@ export default {
     close: 'Kapat',
   },
   time: {
-    am: 'ÖÖ',
-    pm: 'ÖS',
+    period: {
+      am: 'ÖÖ',
+      pm: 'ÖS',
+    },
     days_one: '{{count, number}} gün',
     days_other: '{{count, number}} gün',
     hours_one: '{{count, number}} sa',

@@ -9,16 +9,22 @@ export default {
     chosen: 'Seçili',
     defaultSet: 'Yeni alarmlar için varsayılan kuruluş: {{charity}}',
     unpayable: 'Artık bağış alamıyor',
-    offlineTitle: 'Kuruluş araması için bağlantı gerekli',
-    offlineBody:
-      'O zamana kadar daha önce seçtiğin kuruluşlardan birini seçebilirsin.',
-    failedTitle: 'Kuruluşlar yüklenemedi',
-    failedBody: 'Bağlantını kontrol edip tekrar dene.',
-    noResultsTitle: 'Kuruluş bulunamadı',
-    noResultsBody:
-      'Daha az kelime, başka bir ülke ya da kayıt numarasını dene.',
-    noSavedTitle: 'Gösterilecek kayıtlı kuruluş yok',
-    noSavedBody: 'Alarmların yine çalar; bağış sözlerin seçimini bekler.',
+    offline: {
+      title: 'Kuruluş araması için bağlantı gerekli',
+      body: 'O zamana kadar daha önce seçtiğin kuruluşlardan birini seçebilirsin.',
+    },
+    failed: {
+      title: 'Kuruluşlar yüklenemedi',
+      body: 'Bağlantını kontrol edip tekrar dene.',
+    },
+    noResults: {
+      title: 'Kuruluş bulunamadı',
+      body: 'Daha az kelime, başka bir ülke ya da kayıt numarasını dene.',
+    },
+    noSaved: {
+      title: 'Gösterilecek kayıtlı kuruluş yok',
+      body: 'Alarmların yine çalar; bağış sözlerin seçimini bekler.',
+    },
   },
   country: {
     AE: 'Birleşik Arap Emirlikleri',
@@ -35,7 +41,9 @@ export default {
     unsent: 'Söz verildi, henüz gönderilmedi',
     nothingToSend: 'Gönderilecek bir şey yok. Ertelemelerin burada birikir.',
     waitingForCharity: 'Kuruluş bekliyor',
-    unpayableCharity: '{{charity}} artık bağış alamıyor',
+    unassigned: '{{amount}} nereye gitsin, karar ver',
+    unpayableCharity:
+      '{{charity}} artık bağış alamıyor. Biriken {{amount}} tutarını aktar.',
     send: 'Bağışları gönder',
     paymentNote:
       'İş ortağımızın güvenli sayfasında tek ödeme. Pay almayız, kartını asla görmeyiz.',
@@ -54,17 +62,19 @@ export default {
     linkFailed: 'Sayfa açılamadı.',
   },
   checkout: {
-    open: {
-      title: 'Onay bekleniyor',
-      body: 'Bu bağış sözleri bu ödemeye ayrıldı; iki kez ödenemez.',
-    },
-    processing: {
-      title: 'Banka ödemesi sürüyor',
-      body: 'İki haftaya kadar sürebilir. Bir şey yapman gerekmiyor.',
-    },
-    cancelling: {
-      title: 'İptal ediliyor',
-      body: 'İş ortağımız onaylar onaylamaz bu bağış sözleri serbest kalır.',
+    stage: {
+      open: {
+        title: 'Onay bekleniyor',
+        body: 'Bu bağış sözleri bu ödemeye ayrıldı; iki kez ödenemez.',
+      },
+      processing: {
+        title: 'Banka ödemesi sürüyor',
+        body: 'İki haftaya kadar sürebilir. Bir şey yapman gerekmiyor.',
+      },
+      cancelling: {
+        title: 'İptal ediliyor',
+        body: 'İş ortağımız onaylar onaylamaz bu bağış sözleri serbest kalır.',
+      },
     },
     resume: 'Devam et',
     notice: {

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
-import { RING_STYLES } from '../../domain/triggers.js';
+import { isTriggerSounding, RING_STYLES } from '../../domain/triggers.js';
 import { createTriggerText } from '../../i18n/ringText.js';
 import { isFulfilled } from './promises.js';
 
@@ -103,10 +103,21 @@ export function createTriggerSync({ scheduler, clock }) {
     return isPending(trigger) && next && !armedSignatures.get(next.id);
   }
 
+  // While the tone fails to play, a delivered follow-up is all that is audible.
+  function isOnlySound(trigger, { sounding, isTonePlaying }) {
+    return (
+      !isTonePlaying &&
+      trigger.ring.id === sounding?.ring.id &&
+      isTriggerSounding(trigger, clock.getNow())
+    );
+  }
+
   async function withdrawTriggers(plan) {
     for (const trigger of listUnplanned(plan)) {
+      const isNeeded =
+        isLastResort(trigger, plan) || isOnlySound(trigger, plan);
       // A newer plan withdraws for itself, after its own save.
-      if (plan === latestPlan && !isLastResort(trigger, plan)) {
+      if (plan === latestPlan && !isNeeded) {
         await withdrawTrigger(trigger);
       }
     }

@@ -1,6 +1,5 @@
 import {
   removeAlarm,
-  requiresSubscription,
   setAlarmEnabled,
   skipNextOccurrence,
   upsertAlarm,
@@ -9,23 +8,11 @@ import { addSpot } from '../../domain/spots.js';
 import { commitRecord } from './commitThunks.js';
 import { deleteUnusedPhotos } from './photoThunks.js';
 
-/**
- * Creates or updates the alarm `fields.id`, with its `spot` record if it has
- * one. Resolves to 'saved', 'unsaved' (storage failed; the alarm is kept in
- * memory and the write is retried) or 'locked' (it needs the subscription).
- */
+/** Creates or updates the alarm `fields.id`, with its `spot` if it has one. */
 export function saveAlarm(fields, spot = null) {
-  return async (dispatch, getState) => {
-    if (requiresSubscription(getState().record, fields)) {
-      return 'locked';
-    }
-    const { isSaved } = await dispatch(
-      commitRecord((record, context) =>
-        upsertAlarm(spot ? addSpot(record, spot) : record, fields, context),
-      ),
-    );
-    return isSaved ? 'saved' : 'unsaved';
-  };
+  return commitRecord((record, context) =>
+    upsertAlarm(spot ? addSpot(record, spot) : record, fields, context),
+  );
 }
 
 export function switchAlarm(alarmId, enabled) {

@@ -68,14 +68,12 @@ function syncSound() {
 function flushRecord(record, { now, zone }) {
   return async (dispatch, getState, runtime) => {
     const { scheduler, ringer, triggerSync, repository } = runtime;
+    const { ringStyle } = scheduler;
+    const isTonePlaying = ringer.isTonePlaying();
     const plan = {
+      ...planRings(record, { now, zone, ringStyle, isTonePlaying }),
+      isTonePlaying,
       locale: selectLocale(getState()),
-      ...planRings(record, {
-        now,
-        zone,
-        ringStyle: scheduler.ringStyle,
-        isTonePlaying: ringer.isTonePlaying(),
-      }),
     };
     const isArmed = await triggerSync.armPlan(plan);
     const isSaved = await isFulfilled(repository.saveRecord(record));

@@ -1,6 +1,7 @@
 import pTimeout from 'p-timeout';
-import { dismissRing } from '../../domain/morningEvents.js';
+import { cancelMornings, dismissRing } from '../../domain/morningEvents.js';
 import { isTriggerSounding } from '../../domain/triggers.js';
+import { selectActiveMorning, selectFallbackTrigger } from '../selectors.js';
 import { commitRecord } from './commitThunks.js';
 import {
   answerFallbackRing,
@@ -60,5 +61,20 @@ export function handleTriggerEvent({ type, trigger }) {
   return (dispatch, getState, { triggerSync }) => {
     triggerSync.markDelivered(trigger);
     return dispatch(HANDLERS[type](trigger));
+  };
+}
+
+/** Ends what is ringing or proving, for when its screen cannot be shown. */
+export function stopActiveRing() {
+  return (dispatch, getState) => {
+    const morning = selectActiveMorning(getState());
+    const trigger = selectFallbackTrigger(getState());
+    return dispatch(
+      morning
+        ? commitRecord((record, context) =>
+            cancelMornings(record, morning.alarmId, context),
+          )
+        : answerFallbackRing(trigger, { isSnooze: false }),
+    );
   };
 }
