@@ -23,11 +23,10 @@ async function findCorrectedMatches(reader, search) {
   }
   return orderNameMatches(reader, {
     wordMatches: wordMatches.sort((a, b) => a - b).slice(0, search.limit),
-    prefixMatches: await reader.findShortestNames({
-      prefixes: corrections.map(({ words }) => words.join(' ')),
-      country: search.country,
-      limit: PAGE_SIZE,
-    }),
+    prefixMatches: await reader.findShortestNames(
+      corrections.map(({ words }) => words.join(' ')),
+      { country: search.country, limit: PAGE_SIZE },
+    ),
   });
 }
 
@@ -51,10 +50,10 @@ export async function findRanks(
   // Prefix matches only reorder the word matches.
   const prefixMatches =
     wordMatches.length > 1
-      ? await reader.findByName({ prefix: words.join(' '), country, limit })
+      ? await reader.findByName(words.join(' '), { country, limit })
       : [];
   const numberMatches = numberPrefix
-    ? await reader.findByNumber({ prefix: numberPrefix, country, limit })
+    ? await reader.findByNumber(numberPrefix, { country, limit })
     : [];
   const ranks = new Set([
     ...numberMatches.slice(0, MAX_LEADING_NUMBER_MATCHES),
