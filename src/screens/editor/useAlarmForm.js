@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { createAlarmFields } from '../../domain/alarmFields.js';
+import { findAlarm, requiresSubscription } from '../../domain/alarms.js';
+import { findSpot } from '../../domain/spots.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useToast } from '../../hooks/useToast.js';
+import { selectAlarms, selectRecord } from '../../store/selectors.js';
+import { saveAlarm } from '../../store/thunks/alarmThunks.js';
+import { deleteUnusedPhotos } from '../../store/thunks/photoThunks.js';
+import { createFormValues, parseFormValues } from './formValues.js';
+
+/** `alarm` is the alarm as it was when the editor opened, or a new one. */
+export function useAlarmForm({ alarmId, formChanges, onSaved }) {
+  const store = useStore();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const locale = useLocale();
+  const showToast = useToast();
+  const { clock, createId, haptics } = useServices();
+  const getRecord = () => selectRecord(store.getState());
+
+  const [alarm] = useState(
+    () =>
+      findAlarm(getRecord(), alarmId) ?? {
+        ...createAlarmFields(getRecord().settings),
+        id: createId(),
+      },
+  );
+  const isPaused = useSelector(state =>
+    selectAlarms(state).some(other => other.id === alarm.id && other.isPaused),
+  );
+  const form = useForm({
+    mode: 'onTouched',
+    defaultValues: createFormValues(
+      alarm,
+      findSpot(getRecord(), alarm.spotId),
+      locale,
+    ),
+  });
+
+  const { setValue } = form;
+  useEffect(() => {
+    for (const [name, value] of Object.entries(formChanges ?? {})) {
+      setValue(name, value, { shouldDirty: true });
+    }
+  }, [formChanges, setValue]);
+
+  // A spot that was replaced, removed or never saved leaves its photo behind.
+  useEffect(() => () => dispatch(deleteUnusedPhotos()), [dispatch]);
+
+  function announceNextRing() {
+    const { t, formatDuration } = locale;
+    const { nextFireAt } = findAlarm(getRecord(), alarm.id);
+    showToast(
+      isPaused
+        ? t('editor.savedPaused')
+        : t('editor.saved', {
+            duration: formatDuration(nextFireAt - clock.getNow()),
+          }),
+    );
+  }
+
+  function saveValues(values) {
+    const fields = parseFormValues(values, alarm);
+    if (requiresSubscription(getRecord(), fields)) {
+      navigation.navigate('Subscription', { editorParams: {} });
+      return;
+    }
+    dispatch(saveAlarm(fields, values.spot));
+    announceNextRing();
+    onSaved();
+  }
+
+  const submitForm = form.handleSubmit(saveValues, () =>
+    haptics.playFeedback('error'),
+  );
+  return { alarm, isPaused, form, submitForm };
+}
