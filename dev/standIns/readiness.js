@@ -1,27 +1,24 @@
-const CHECK_IDS = {
-  service: [
-    'notifications',
-    'exactAlarms',
-    'fullScreen',
-    'battery',
-    'alarmVolume',
-  ],
-  chain: ['notifications', 'silentSwitch'],
+const DEFAULT_STATUSES = {
+  notifications: 'ok',
+  exactAlarms: 'ok',
+  fullScreen: 'ok',
+  battery: 'ok',
+  alarmVolume: 'ok',
 };
 const BLOCKING_CHECK_IDS = ['notifications', 'exactAlarms', 'alarmVolume'];
 
 /** Opening a check's settings fixes it and returns to the app. */
-export function createReadinessStandIn({ persistence, lifecycle, ringStyle }) {
+export function createReadinessStandIn({ persistence, lifecycle }) {
   const readStatuses = () =>
-    persistence.readValue('readiness') ?? { silentSwitch: 'unknown' };
-  const getStatus = id => readStatuses()[id] ?? 'ok';
+    persistence.readValue('readiness') ?? DEFAULT_STATUSES;
+  const getStatus = id => readStatuses()[id];
   const setStatus = (id, status) =>
     persistence.writeValue('readiness', { ...readStatuses(), [id]: status });
   let appSettingsVisitCount = 0;
 
   return {
     getChecks: async () =>
-      CHECK_IDS[ringStyle].map(id => ({
+      Object.keys(readStatuses()).map(id => ({
         id,
         status: getStatus(id),
         isBlocking: getStatus(id) !== 'ok' && BLOCKING_CHECK_IDS.includes(id),
@@ -40,7 +37,6 @@ export function createReadinessStandIn({ persistence, lifecycle, ringStyle }) {
       appSettingsVisitCount += 1;
     },
 
-    checkIds: CHECK_IDS[ringStyle],
     getStatus,
     setStatus,
     getAppSettingsVisitCount: () => appSettingsVisitCount,

@@ -36,6 +36,7 @@ export function createLinksStandIn({ openBrowser }) {
   return {
     subscribe,
     openUrl: async url => void openBrowser(url),
+    getInitialUrl: async () => null,
 
     deliverUrl: emit,
   };

@@ -1,0 +1,48 @@
+/** Returns the controls that span several stand-ins. */
+export function createControls(standIns, host, store) {
+  const { clock, scheduler, storage } = standIns;
+
+  async function replaceStorage(values) {
+    // Keeps the running app from writing over the new values.
+    storage.writeValues = () => new Promise(() => {});
+    await host.database.clear();
+    await host.database.setMany(values);
+    host.restartApp();
+  }
+
+  return {
+    replaceStorage,
+    restartApp: host.restartApp,
+
+    async jumpToNextRing() {
+      const trigger = scheduler
+        .listPending()
+        .find(({ kind }) => kind === 'ring');
+      if (trigger) {
+        await Promise.all([
+          clock.setNow(trigger.at),
+          scheduler.deliverDueTriggers(),
+        ]);
+      }
+    },
+
+    async loadSampleHistory(options) {
+      const { createSampleValues } = await import('../samples/sampleValues.js');
+      const { language, currency } = store.getState().record.settings;
+      const context = {
+        now: clock.getNow(),
+        zone: clock.getZone(),
+        createId: host.createId,
+      };
+      standIns.billing.setSubscribed(true);
+      await replaceStorage(
+        createSampleValues({ language, currency, ...options }, context),
+      );
+    },
+
+    async resetPhone() {
+      localStorage.clear();
+      await replaceStorage({});
+    },
+  };
+}
