@@ -19,10 +19,14 @@ const SERVER_VARIABLES = {
   // Standard Webhooks secrets are at least 24 bytes, which is 32 in base64.
   PARTNER_WEBHOOK_SECRET: {
     type: 'string',
-    pattern: '^(whsec_)?[A-Za-z0-9+/]{32,}={0,2}$',
+    pattern: '^(whsec_)?([A-Za-z0-9+/=]{4}){8,}$',
   },
   HOST: { ...TEXT, default: '127.0.0.1' },
-  TRUSTED_PROXIES: { type: 'string', default: '' },
+  TRUSTED_PROXIES: {
+    type: 'string',
+    pattern: '^(loopback|linklocal|uniquelocal|[0-9A-Fa-f.:/, ])*$',
+    default: '',
+  },
   RATE_LIMIT_PER_MINUTE: { ...POSITIVE_INTEGER, default: 600 },
   WRITE_RATE_LIMIT_PER_MINUTE: { ...POSITIVE_INTEGER, default: 120 },
   PARTNER_TIMEOUT_MS: { ...POSITIVE_INTEGER, default: 6000 },

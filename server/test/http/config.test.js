@@ -17,6 +17,8 @@ for (const [name, value] of [
   ['PARTNER_URL', 'http://partner.invalid'],
   ['PARTNER_URL', 'http://127.0.0.1.partner.invalid'],
   ['PARTNER_WEBHOOK_SECRET', 'whsec_c2hvcnQ='],
+  ['PARTNER_WEBHOOK_SECRET', 'a'.repeat(33)],
+  ['TRUSTED_PROXIES', 'true'],
   ['RATE_LIMIT_PER_MINUTE', '-5'],
 ]) {
   test(`${name}=${value} is reported by name, without its value`, () => {
