@@ -21,6 +21,9 @@ CREATE TABLE checkouts (
   currency text CHECK (currency ~ '^[A-Z]{3}$'),
   line_count integer CHECK (line_count > 0),
   language text,
+  -- The base of the return URLs. A partner rejects a repeated request that
+  -- differs from the first, so a later change of PUBLIC_URL must not apply.
+  public_url text,
   amount_minor integer,
   partner_checkout_id text UNIQUE,
   checkout_url text,
@@ -36,7 +39,8 @@ CREATE TABLE checkouts (
   CONSTRAINT checkout_is_idempotent UNIQUE (install_id, client_checkout_id),
   -- Only a checkout cancelled before its first line has no terms.
   CONSTRAINT checkout_has_terms CHECK (
-    status = 'cancelled' OR num_nulls(currency, line_count, language) = 0
+    status = 'cancelled'
+    OR num_nulls(currency, line_count, language, public_url) = 0
   ),
   CONSTRAINT submitted_checkout_has_total CHECK (
     status NOT IN ('submitting', 'open', 'processing', 'paid')

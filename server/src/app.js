@@ -45,12 +45,7 @@ export async function buildApp(config, { logStream } = {}) {
   const pool = createPool(config.DATABASE_URL, DATABASE_TIMEOUTS_MS);
   app.addHook('onClose', () => pool.end());
   const partner = createPartnerClient(config);
-  const reconciler = createReconciler({
-    pool,
-    partner,
-    publicUrl: config.PUBLIC_URL,
-    log: app.log,
-  });
+  const reconciler = createReconciler({ pool, partner, log: app.log });
 
   await app.register(rateLimit, {
     max: config.RATE_LIMIT_PER_MINUTE,
@@ -67,6 +62,7 @@ export async function buildApp(config, { logStream } = {}) {
     api.register(donationRoutes, {
       pool,
       reconciler,
+      publicUrl: config.PUBLIC_URL,
       writeRateLimit: config.WRITE_RATE_LIMIT_PER_MINUTE,
     });
   });

@@ -1,6 +1,7 @@
 const COLUMNS = `
   id, status, currency, language, refusal,
   line_count AS "lineCount",
+  public_url AS "publicUrl",
   amount_minor AS "amountMinor",
   partner_checkout_id AS "partnerCheckoutId",
   checkout_url AS "checkoutUrl",
@@ -36,13 +37,13 @@ export async function lockCheckout(
   { installId, checkoutId },
   initialValues,
 ) {
-  const { status, currency, lineCount, language } = initialValues;
+  const { status, currency, lineCount, language, publicUrl } = initialValues;
   await client.query(
-    `INSERT INTO checkouts
-       (install_id, client_checkout_id, status, currency, line_count, language)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO checkouts (install_id, client_checkout_id, status, currency,
+                            line_count, language, public_url)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (install_id, client_checkout_id) DO NOTHING`,
-    [installId, checkoutId, status, currency, lineCount, language],
+    [installId, checkoutId, status, currency, lineCount, language, publicUrl],
   );
   const { rows } = await client.query(
     `SELECT ${COLUMNS} FROM checkouts

@@ -12,8 +12,8 @@ import { readPartnerReport } from './partnerReport.js';
  * idempotent and a status only moves forward, so concurrent and repeated calls
  * are safe, and so is a crash between any two steps.
  */
-export function createReconciler({ pool, partner, publicUrl, log }) {
-  async function createAtPartner({ id, currency, language }) {
+export function createReconciler({ pool, partner, log }) {
+  async function createAtPartner({ id, currency, language, publicUrl }) {
     const donations = await listDonations(pool, id);
     return partner.createCheckout({
       reference: id,

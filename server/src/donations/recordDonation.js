@@ -76,13 +76,14 @@ async function addLine(client, checkout, donations, line) {
  * `{checkout, donationId}`. A refusal is returned as `checkout.refusal` rather
  * than thrown, because it has to be committed.
  */
-export function recordDonation(pool, line) {
+export function recordDonation(pool, line, publicUrl) {
   return runTransaction(pool, async client => {
     const checkout = await lockCheckout(client, line, {
       status: 'collecting',
       currency: line.currency,
       lineCount: line.checkoutSize,
       language: line.language,
+      publicUrl,
     });
     if (checkout.refusal) {
       return { checkout };

@@ -30,12 +30,12 @@ function createRefusalError({ code, ...details }) {
 }
 
 export async function donationRoutes(app, options) {
-  const { pool, reconciler, writeRateLimit } = options;
+  const { pool, reconciler, publicUrl, writeRateLimit } = options;
 
   async function createDonation({ body, installId }) {
     const checkoutId = body.checkoutId ?? randomUUID();
     const line = { ...body, installId, checkoutId };
-    const recorded = await recordDonation(pool, line);
+    const recorded = await recordDonation(pool, line, publicUrl);
     const checkout = await reconciler.syncCheckout(recorded.checkout);
     if (checkout.refusal) {
       throw createRefusalError(checkout.refusal);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { buildTestApp } from '../support/app.js';
 import { assertError } from '../support/assertError.js';
 import { startTestBackend } from '../support/backend.js';
 import { delayPartnerReply } from '../support/partnerDelay.js';
@@ -72,6 +73,27 @@ test('after the client disconnects mid-request, a retry opens exactly one page',
   sendCreateReply();
 
   await assertRetryOpensOnePage(line);
+});
+
+test('a server with another PUBLIC_URL recovers a lost create reply', async t => {
+  const [line] = await createLines();
+  partner.injectFault('create', 'lostReply');
+  await client.postDonation(line);
+  const otherApp = await buildTestApp(backend.databaseUrl, {
+    PUBLIC_URL: 'https://renamed.invalid',
+    PARTNER_URL: backend.partnerUrl,
+  });
+  t.after(() => otherApp.close());
+
+  const response = await otherApp.inject({
+    method: 'POST',
+    url: '/donations',
+    headers: { 'x-install-id': client.installId },
+    body: line,
+  });
+
+  const [{ url }] = await backend.listPartnerCheckouts(line);
+  assert.equal(response.json().checkoutUrl, url);
 });
 
 for (const fault of ['wrongAmount', 'insecureUrl']) {

@@ -1,9 +1,28 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { inspect } from 'node:util';
 
 import { createApiClient } from '../support/apiClient.js';
 import { loadPage } from '../support/pages.js';
-import { waitUntil } from '../support/waitUntil.js';
+
+const MAX_ATTEMPT_COUNT = 200;
+const RETRY_DELAY_MS = 20;
+
+async function retryRequest(sendRequest) {
+  const failures = [];
+  while (failures.length < MAX_ATTEMPT_COUNT) {
+    const response = await sendRequest().catch(error => ({ error }));
+    if (!response.error && response.status !== 502) {
+      assert.ok([200, 422].includes(response.status), inspect(response));
+      return response;
+    }
+    failures.push(response);
+    await sleep(RETRY_DELAY_MS);
+  }
+  // The last two failures cover both server processes.
+  throw new Error(`Every attempt failed: ${inspect(failures.slice(-2))}`);
+}
 
 /**
  * One install's client. It alternates between `apiUrls`, and repeats a request
@@ -18,16 +37,6 @@ export function createRetryingClient(apiUrls, onReply) {
     return apiUrls[requestCount % apiUrls.length];
   }
   const getNextClient = () => createApiClient(getNextUrl(), installId);
-
-  async function retryRequest(sendRequest) {
-    let response;
-    await waitUntil(async () => {
-      response = await sendRequest().catch(() => undefined);
-      return response && response.status !== 502;
-    });
-    assert.ok([200, 422].includes(response.status), JSON.stringify(response));
-    return response;
-  }
 
   async function callApi(method, argument) {
     const { body } = await retryRequest(() =>

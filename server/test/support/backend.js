@@ -89,6 +89,7 @@ export async function startTestBackend(environment) {
   }
 
   return {
+    databaseUrl,
     apiUrl,
     partnerUrl,
     pool,
