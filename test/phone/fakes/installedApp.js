@@ -22,12 +22,14 @@ export async function installApp({ alarms = [DAILY_ALARM], ...settings } = {}) {
   const phone = createFakePhone(settings);
   const { notifications, storage } = phone;
   let store;
+  let componentProvider;
 
   const settleApp = () => jest.advanceTimersByTimeAsync(SETTLE_DURATION_MS);
 
   /** Starts a new process at `instant` and delivers the triggers that are due. */
   async function launchApp(instant, appState = 'background') {
-    phone.startProcess(appState);
+    const { AppRegistry } = phone.startProcess(appState);
+    const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
     jest.setSystemTime(instant);
     const createStore = jest.spyOn(
       require('../../../src/store/index.js'),
@@ -35,6 +37,7 @@ export async function installApp({ alarms = [DAILY_ALARM], ...settings } = {}) {
     );
     require('../../../index.js');
     store = createStore.mock.results[0].value;
+    [, componentProvider] = registerComponent.mock.lastCall;
     notifications.deliverDueTriggers();
     await settleApp();
   }
@@ -95,6 +98,7 @@ export async function installApp({ alarms = [DAILY_ALARM], ...settings } = {}) {
     pressAction,
     listArmedInstants,
     listStoredMornings,
+    getRootComponent: () => componentProvider(),
     getStore: () => store,
     readStoredRecord: () => JSON.parse(storage.valuesByKey.get('live')),
   };
