@@ -11,6 +11,7 @@ const PRODUCT_ENTRIES = [
   'index.js',
   'App.jsx',
   'app.json',
+  'package.json',
   'src',
   'node_modules',
 ];
