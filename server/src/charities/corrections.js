@@ -1,9 +1,5 @@
 import { listLetterEdits, listSpacingEdits } from './edits.js';
-import {
-  intersectLists,
-  intersectOtherLists,
-  takeRanks,
-} from './postingList.js';
+import { intersectLists } from './postingList.js';
 
 /**
  * A query with one edit applied, and its first `limit` matches.
@@ -16,44 +12,52 @@ import {
 const MIN_LENGTH = 4;
 const MIN_NARROWED_LENGTH = 2;
 
-function createCorrection(words, lists, limit) {
-  return { words, ranks: takeRanks(intersectLists(lists), limit) };
-}
+// A word in more names than this is not a typo if the query has exact matches.
+const MAX_RARE_WORD_COUNT = 100;
 
 function hasMatches(correction) {
   return correction.ranks.length > 0;
 }
 
-async function correctLetters(
-  reader,
-  { words, terms, lists, exactCount, limit },
-) {
+function hasMoreMatchesThan(count, lists) {
+  return intersectLists(lists, count + 1).length > count;
+}
+
+/** Lists the words that could be the typo, with the other terms' lists. */
+function findCandidateWords({ words, terms, lists, exactCount }) {
+  return [...new Set(words)]
+    .map(word => {
+      const index = terms.indexOf(word);
+      return {
+        word,
+        list: lists[index],
+        otherLists: lists.toSpliced(index, 1),
+      };
+    })
+    .filter(
+      ({ list }) =>
+        exactCount === 0 || !hasMoreMatchesThan(MAX_RARE_WORD_COUNT, [list]),
+    )
+    .filter(
+      // If omitting a word adds no match, correcting it cannot add one either.
+      ({ otherLists }) => hasMoreMatchesThan(exactCount, otherLists),
+    );
+}
+
+async function correctLetters(reader, search) {
+  const { words, exactCount, limit } = search;
   const isNarrowed = exactCount === 0 && words.length > 1;
   const minLength = isNarrowed ? MIN_NARROWED_LENGTH : MIN_LENGTH;
-  const candidates = intersectOtherLists(lists)
-    .map((otherMatches, index) => ({ term: terms[index], otherMatches }))
-    .filter(({ term }) => words.includes(term))
-    // If omitting a word adds no match, correcting it cannot add one either.
-    .filter(
-      ({ otherMatches }) =>
-        takeRanks(otherMatches, exactCount + 1).length > exactCount,
-    )
-    .map(candidate => ({
-      ...candidate,
-      edits: new Set(listLetterEdits(candidate.term, minLength)),
-    }));
-  const listsByEdit = await reader.readPostingLists(
-    candidates.flatMap(({ edits }) => [...edits]),
-  );
-
-  const corrections = candidates.flatMap(({ term, otherMatches, edits }) =>
-    [...listsByEdit]
-      .filter(([edit]) => edits.has(edit))
-      .map(([edit, list]) => {
-        const editedWords = words.map(word => (word === term ? edit : word));
-        return createCorrection(editedWords, [list, otherMatches], limit);
-      }),
-  );
+  const corrections = [];
+  for (const { word: typo, otherLists } of findCandidateWords(search)) {
+    const edits = listLetterEdits(typo, minLength);
+    for (const [edit, list] of await reader.readPostingLists(edits)) {
+      corrections.push({
+        words: words.map(word => (word === typo ? edit : word)),
+        ranks: intersectLists([list, ...otherLists], limit),
+      });
+    }
+  }
   return corrections.filter(hasMatches);
 }
 
@@ -66,12 +70,9 @@ async function correctSpacing(reader, { words, countryTerm, limit }) {
   return edits
     .filter(edit => edit.every(word => listsByTerm.has(word)))
     .map(edit => {
-      const terms = [countryTerm, ...new Set(edit)];
-      return createCorrection(
-        edit,
-        terms.map(term => listsByTerm.get(term)),
-        limit,
-      );
+      const terms = [...new Set(edit), countryTerm];
+      const lists = terms.map(term => listsByTerm.get(term));
+      return { words: edit, ranks: intersectLists(lists, limit) };
     })
     .filter(hasMatches);
 }

@@ -1,7 +1,7 @@
 import { findCorrections } from './corrections.js';
 import { COUNTRY_TERM_PREFIX } from './indexReader.js';
 import { PAGE_SIZE } from './limits.js';
-import { EMPTY_LIST, intersectLists, takeRanks } from './postingList.js';
+import { EMPTY_LIST, intersectLists } from './postingList.js';
 
 // These caps leave room on the first page for an exactly typed name.
 const MAX_LEADING_NUMBER_MATCHES = 5;
@@ -39,10 +39,10 @@ export async function findRanks(
   { words, numberPrefix, country, limit },
 ) {
   const countryTerm = COUNTRY_TERM_PREFIX + country;
-  const terms = [countryTerm, ...new Set(words)];
+  const terms = [...new Set(words), countryTerm];
   const listsByTerm = await reader.readPostingLists(terms);
   const lists = terms.map(term => listsByTerm.get(term) ?? EMPTY_LIST);
-  const wordMatches = takeRanks(intersectLists(lists), limit);
+  const wordMatches = intersectLists(lists, limit);
   if (words.length === 0) {
     return wordMatches;
   }

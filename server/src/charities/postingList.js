@@ -5,6 +5,8 @@
  * @typedef {{ ranks: Int32Array } | { bitmap: Int32Array }} PostingList
  */
 
+export const EMPTY_LIST = { ranks: new Int32Array(0) };
+
 // How far intersectArrays jumps ahead in the longer array.
 const SKIP_LENGTH = 16;
 
@@ -27,7 +29,7 @@ function intersectArrays(shorter, longer) {
       ranks[count++] = rank;
     }
   }
-  return { ranks: ranks.subarray(0, count) };
+  return ranks.subarray(0, count);
 }
 
 function intersectArrayWithBitmap(candidates, bitmap) {
@@ -39,78 +41,37 @@ function intersectArrayWithBitmap(candidates, bitmap) {
       ranks[count++] = rank;
     }
   }
-  return { ranks: ranks.subarray(0, count) };
+  return ranks.subarray(0, count);
 }
 
-function intersectBitmaps(first, second) {
-  const bitmap = new Int32Array(first.length);
-  for (let index = 0; index < bitmap.length; index++) {
-    bitmap[index] = first[index] & second[index];
-  }
-  return { bitmap };
-}
-
-/** Orders arrays by length, and before bitmaps. */
-function compareLists(first, second) {
-  const getSortKey = list => list.ranks?.length ?? Number.MAX_SAFE_INTEGER;
-  return getSortKey(first) - getSortKey(second);
-}
-
-function intersectPair(first, second) {
-  const [shorter, longer] = [first, second].sort(compareLists);
-  if (shorter.bitmap) {
-    return intersectBitmaps(shorter.bitmap, longer.bitmap);
-  }
-  return longer.bitmap
-    ? intersectArrayWithBitmap(shorter.ranks, longer.bitmap)
-    : intersectArrays(shorter.ranks, longer.ranks);
-}
-
-export const EMPTY_LIST = { ranks: new Int32Array(0) };
-
-export function intersectLists(lists) {
-  return lists.toSorted(compareLists).reduce(intersectPair);
-}
-
-/**
- * For each of two or more lists, returns the intersection of all the others.
- * Adding lists from the shortest up shares the expensive first intersections.
- */
-export function intersectOtherLists(lists) {
-  const [first, second, ...rest] = [...lists.keys()].sort((a, b) =>
-    compareLists(lists[a], lists[b]),
-  );
-  const results = new Map([
-    [first, lists[second]],
-    [second, lists[first]],
-  ]);
-  let previous = second;
-  for (const current of rest) {
-    const withoutCurrent = intersectPair(
-      results.get(previous),
-      lists[previous],
-    );
-    for (const [index, result] of results) {
-      results.set(index, intersectPair(result, lists[current]));
+function intersectBitmaps([first, ...others], limit) {
+  const ranks = [];
+  for (let index = 0; index < first.length && ranks.length < limit; index++) {
+    let bits = first[index];
+    for (let other = 0; other < others.length && bits !== 0; other++) {
+      bits &= others[other][index];
     }
-    results.set(current, withoutCurrent);
-    previous = current;
-  }
-  return lists.map((_, index) => results.get(index));
-}
-
-/** Returns the lowest `limit` ranks of a list, as an array. */
-export function takeRanks({ ranks, bitmap }, limit) {
-  if (ranks) {
-    return Array.from(ranks.subarray(0, limit));
-  }
-  const result = [];
-  for (let index = 0; index < bitmap.length && result.length < limit; index++) {
-    for (let bit = 0; bit < 32 && bitmap[index] !== 0; bit++) {
-      if (bitmap[index] & (1 << bit)) {
-        result.push(index * 32 + bit);
+    for (let rank = index * 32; bits !== 0; rank++, bits >>>= 1) {
+      if (bits & 1) {
+        ranks.push(rank);
       }
     }
   }
-  return result.slice(0, limit);
+  return ranks.slice(0, limit);
+}
+
+/** Returns the lowest `limit` ranks that are in every one of `lists`. */
+export function intersectLists(lists, limit) {
+  const bitmaps = lists.map(list => list.bitmap).filter(Boolean);
+  const [shortest, ...arrays] = lists
+    .map(list => list.ranks)
+    .filter(Boolean)
+    .sort((a, b) => a.length - b.length);
+  if (!shortest) {
+    return intersectBitmaps(bitmaps, limit);
+  }
+  // Testing a bit is the cheaper filter, so it runs on the most candidates.
+  const candidates = bitmaps.reduce(intersectArrayWithBitmap, shortest);
+  const ranks = arrays.reduce(intersectArrays, candidates);
+  return Array.from(ranks.subarray(0, limit));
 }

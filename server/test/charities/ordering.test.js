@@ -84,3 +84,22 @@ test('a mistyped whole name precedes longer corrected matches', async () => {
 
   assert.equal(firstName, 'Hope Foundation');
 });
+
+test('a common word is not corrected when the query has exact matches', async () => {
+  const names = await searchRows('youth choir', [
+    ...createNumberedRows('Youth Club', 100),
+    { name: 'Youth Choir' },
+    { name: 'South Choir' },
+  ]);
+
+  assert.deepEqual(names, ['Youth Choir']);
+});
+
+test('a common word is corrected when the query has no exact match', async () => {
+  const names = await searchRows('youth choir', [
+    ...createNumberedRows('Youth Club', 101),
+    { name: 'South Choir' },
+  ]);
+
+  assert.deepEqual(names, ['South Choir']);
+});
