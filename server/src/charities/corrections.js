@@ -7,10 +7,11 @@ import { intersectLists } from './postingList.js';
  * @typedef {{ words: string[], ranks: number[] }} Correction
  */
 
-// A short word is one edit away from many unrelated words, so it is accepted
-// only if nothing matches exactly and other words narrow the search.
+// A short prefix matches many unrelated names, so an edit that gives one is
+// accepted only if nothing matches exactly and other words narrow the search.
 const MIN_LENGTH = 4;
-const MIN_NARROWED_LENGTH = 2;
+const MIN_NARROWED_LENGTH = 3;
+const TWO_LETTER_WORDS = new Set(['at', 'de', 'in', 'of', 'st', 'to', 've']);
 
 // A word in more names than this is not a typo if the query has exact matches.
 const MAX_RARE_WORD_COUNT = 100;
@@ -44,13 +45,19 @@ function findCandidateWords({ words, terms, lists, exactCount }) {
     );
 }
 
+function isAcceptedEdit(edit, { words, exactCount }) {
+  return exactCount === 0 && words.length > 1
+    ? edit.length >= MIN_NARROWED_LENGTH || TWO_LETTER_WORDS.has(edit)
+    : edit.length >= MIN_LENGTH;
+}
+
 async function correctLetters(reader, search) {
-  const { words, exactCount, limit } = search;
-  const isNarrowed = exactCount === 0 && words.length > 1;
-  const minLength = isNarrowed ? MIN_NARROWED_LENGTH : MIN_LENGTH;
+  const { words, limit } = search;
   const corrections = [];
   for (const { word: typo, otherLists } of findCandidateWords(search)) {
-    const edits = listLetterEdits(typo, minLength);
+    const edits = listLetterEdits(typo).filter(edit =>
+      isAcceptedEdit(edit, search),
+    );
     for (const [edit, list] of await reader.readPostingLists(edits)) {
       corrections.push({
         words: words.map(word => (word === typo ? edit : word)),

@@ -9,7 +9,7 @@ const ALPHABETS = [
 ];
 
 /** Lists each insertion, deletion, substitution and transposition of `word`. */
-export function listLetterEdits(word, minLength) {
+export function listLetterEdits(word) {
   const alphabet = ALPHABETS.find(letters =>
     letters.some(letter => word.includes(letter)),
   );
@@ -29,9 +29,7 @@ export function listLetterEdits(word, minLength) {
     }
   }
   // An edit that starts with `word` matches nothing that `word` does not.
-  return edits
-    .map(removeArabicArticle)
-    .filter(edit => edit.length >= minLength && !edit.startsWith(word));
+  return edits.map(removeArabicArticle).filter(edit => !edit.startsWith(word));
 }
 
 /** Lists each result of joining two adjacent words, or splitting one in two. */
