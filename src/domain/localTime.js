@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations.js';
+import { memoize } from './memoize.js';
 
 // A zone is an IANA name or a fixed offset such as "UTC+03:00". A local date
 // is "YYYY-MM-DD" and a month "YYYY-MM". Date's local methods are never used,
@@ -7,12 +8,25 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations.js';
 
 const FIXED_ZONE = /^UTC([+-]\d\d:\d\d)$/;
 
-function getOffsetMs(instant, zone) {
+const getOffsetRule = memoize(zone => {
   const fixedOffset = FIXED_ZONE.exec(zone)?.[1];
-  return fixedOffset
-    ? moment.duration(fixedOffset).asMilliseconds()
-    : -moment.tz.zone(zone).utcOffset(instant) * MINUTE_MS;
+  if (fixedOffset) {
+    const offsetMs = moment.duration(fixedOffset).asMilliseconds();
+    return () => offsetMs;
+  }
+  const rules = moment.tz.zone(zone);
+  return instant => -rules.utcOffset(instant) * MINUTE_MS;
+});
+
+function getOffsetMs(instant, zone) {
+  return getOffsetRule(zone)(instant);
 }
+
+// A ring plan converts the same few dates hundreds of times.
+const parseEpochDay = memoize(localDate => Date.parse(localDate) / DAY_MS);
+const formatEpochDay = memoize(epochDay =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
 
 /**
  * Returns `zoneName` if the bundled rules agree with the phone's clock, and the
@@ -31,12 +45,9 @@ export function resolveZone(zoneName, now, phoneOffsetMinutes) {
   return `UTC${phoneTime.format('Z')}`;
 }
 
-function formatUtcDate(instant) {
-  return new Date(instant).toISOString().slice(0, 10);
-}
-
 export function getLocalDate(instant, zone) {
-  return formatUtcDate(instant + getOffsetMs(instant, zone));
+  const wallClock = instant + getOffsetMs(instant, zone);
+  return formatEpochDay(Math.floor(wallClock / DAY_MS));
 }
 
 export function getLocalTime(instant, zone) {
@@ -49,12 +60,10 @@ export function getMonth(localDate) {
 }
 
 /** 0 is Sunday. */
-export function getWeekday(localDate) {
-  return new Date(localDate).getUTCDay();
-}
+export const getWeekday = memoize(localDate => new Date(localDate).getUTCDay());
 
 export function addDays(localDate, dayCount) {
-  return formatUtcDate(Date.parse(localDate) + dayCount * DAY_MS);
+  return formatEpochDay(parseEpochDay(localDate) + dayCount);
 }
 
 /**
@@ -62,7 +71,8 @@ export function addDays(localDate, dayCount) {
  * moves forward by the gap, and a repeated time resolves to its first pass.
  */
 export function resolveWallTime(localDate, { hour, minute }, zone) {
-  const wallClock = Date.parse(localDate) + hour * HOUR_MS + minute * MINUTE_MS;
+  const wallClock =
+    parseEpochDay(localDate) * DAY_MS + hour * HOUR_MS + minute * MINUTE_MS;
   const offsetBefore = getOffsetMs(wallClock - DAY_MS, zone);
   const offsetAfter = getOffsetMs(wallClock + DAY_MS, zone);
   const validOffset = [offsetBefore, offsetAfter].find(

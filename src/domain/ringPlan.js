@@ -6,6 +6,7 @@ import { isRepeating } from './schedule.js';
 import { applyTier } from './tier.js';
 import {
   createSoundingTrigger,
+  listEssentialTriggers,
   listRingTriggers,
   RING_STYLES,
 } from './triggers.js';
@@ -66,20 +67,15 @@ export function planRings(record, { now, zone, ringStyle, isTonePlaying }) {
   const followUpsAfter = isTonePlaying ? now + FOLLOW_UP_LEAD_MS : now;
   const options = { record, zone, style, followUpsAfter };
 
-  const listOccurrenceTriggers = ({ alarm, ...occurrence }) =>
-    listRingTriggers(
-      createMorning(null, alarm, occurrence, record.settings),
-      options,
-    );
-  const takeEssential = triggers => triggers.slice(0, essentialCount);
+  const createFutureMorning = occurrence =>
+    createMorning(null, occurrence.alarm, occurrence, record.settings);
+  const listTriggers = morning => listRingTriggers(morning, options);
 
   const nextOccurrences = listNextOccurrences(record);
-  const nextRings = nextOccurrences.map(listOccurrenceTriggers);
-  const openRings = record.openMornings.map(morning =>
-    listRingTriggers(morning, options),
-  );
+  const nextRings = nextOccurrences.map(createFutureMorning).map(listTriggers);
+  const openRings = record.openMornings.map(listTriggers);
   const essential = [...openRings, ...nextRings]
-    .flatMap(takeEssential)
+    .flatMap(triggers => triggers.slice(0, essentialCount))
     .sort(compareByInstant);
   const retries = [...openRings, ...nextRings.slice(0, 1)]
     .flatMap(triggers => triggers.slice(essentialCount))
@@ -89,7 +85,9 @@ export function planRings(record, { now, zone, ringStyle, isTonePlaying }) {
     nextOccurrences,
     Math.floor(spareCount / essentialCount),
     zone,
-  ).flatMap(occurrence => takeEssential(listOccurrenceTriggers(occurrence)));
+  )
+    .map(createFutureMorning)
+    .flatMap(morning => listEssentialTriggers(morning, options));
 
   const activeMorning = findActiveMorning(record.openMornings);
   return {

@@ -20,7 +20,14 @@ export function getExpiry({ isTest, attempt, ringAt }) {
     : ringAt + ANSWER_TIMEOUT_MS;
 }
 
+export function getRetryAfter(ringAt, instant) {
+  const retryIndex = Math.floor((instant - ringAt) / RETRY_INTERVAL_MS) + 1;
+  return ringAt + retryIndex * RETRY_INTERVAL_MS;
+}
+
 /** Returns the start of the armed ring or, once it has sounded, of its retry. */
 export function getNextSoundAt({ ringAt, soundStartedAt }) {
-  return soundStartedAt === null ? ringAt : soundStartedAt + RETRY_INTERVAL_MS;
+  return soundStartedAt === null
+    ? ringAt
+    : getRetryAfter(ringAt, soundStartedAt);
 }

@@ -1,4 +1,3 @@
-import { createRange } from './collections.js';
 import { isDue, MINUTE_MS, SECOND_MS } from './durations.js';
 import { getLocalDate } from './localTime.js';
 import { getRingId } from './morning.js';
@@ -6,6 +5,7 @@ import { describePledge } from './pledges.js';
 import {
   getExpiry,
   getNextSoundAt,
+  getRetryAfter,
   RETRY_INTERVAL_MS,
   SOUND_DURATION_MS,
 } from './ringTiming.js';
@@ -64,7 +64,11 @@ function describeRing(morning, { record, zone }) {
 }
 
 function createPeriod(morning, ring, startAt) {
-  const endAt = Math.min(startAt + SOUND_DURATION_MS, getExpiry(morning));
+  const endAt = Math.min(
+    startAt + SOUND_DURATION_MS,
+    getRetryAfter(morning.ringAt, startAt),
+    getExpiry(morning),
+  );
   return { ring, startAt, endAt };
 }
 
@@ -75,12 +79,31 @@ function createTrigger({ ring, endAt }, kind, at, style) {
 }
 
 function listFollowUps(period, { after, count }, style) {
-  const intervalMs = style.followUpIntervalMs;
-  return createRange(SOUND_DURATION_MS / intervalMs)
-    .map(index => period.startAt + (index + 1) * intervalMs)
-    .filter(at => !isDue(at, after) && at < period.endAt)
-    .slice(0, count)
-    .map(at => createTrigger(period, style.followUpKind, at, style));
+  const triggers = [];
+  let at = period.startAt + style.followUpIntervalMs;
+  while (triggers.length < count && at < period.endAt) {
+    if (!isDue(at, after)) {
+      triggers.push(createTrigger(period, style.followUpKind, at, style));
+    }
+    at += style.followUpIntervalMs;
+  }
+  return triggers;
+}
+
+function listPeriodTriggers(period, followUpCount, style) {
+  const range = { after: period.startAt, count: followUpCount };
+  return [
+    createTrigger(period, 'ring', period.startAt, style),
+    ...listFollowUps(period, range, style),
+  ];
+}
+
+/** Lists the first `essentialCount` triggers of a ring that has not sounded. */
+export function listEssentialTriggers(morning, options) {
+  const { style } = options;
+  const ring = describeRing(morning, options);
+  const period = createPeriod(morning, ring, morning.ringAt);
+  return listPeriodTriggers(period, style.essentialCount - 1, style);
 }
 
 /** Returns the trigger of the period in which a ringing morning is. */
@@ -109,10 +132,7 @@ export function listRingTriggers(morning, options) {
     const startAt = getNextSoundAt(morning) + index * RETRY_INTERVAL_MS;
     const period = createPeriod(morning, ring, startAt);
     if (startAt < period.endAt) {
-      triggers.push(
-        createTrigger(period, 'ring', startAt, style),
-        ...listFollowUps(period, { after: startAt, count }, style),
-      );
+      triggers.push(...listPeriodTriggers(period, count, style));
     }
   });
   return triggers;

@@ -1,4 +1,5 @@
 import { addDays } from '../domain/localTime.js';
+import { memoize } from '../domain/memoize.js';
 
 const DATE_STYLES = {
   weekday: { weekday: 'long' },
@@ -13,16 +14,17 @@ const REFERENCE_SUNDAY = '2023-01-01';
 const MIN_RANGE_LENGTH = 3;
 
 export function createDateFormatters({ t, languageTag, weekOrder }) {
-  const formats = new Map();
+  // In UTC, because Hermes on iOS rejects some valid zone names.
+  const getDateFormat = memoize(
+    style =>
+      new Intl.DateTimeFormat(`${languageTag}-u-ca-gregory`, {
+        ...DATE_STYLES[style],
+        timeZone: 'UTC',
+      }),
+  );
 
-  /** Formats in UTC, because Hermes on iOS rejects some valid zone names. */
   function formatDate(localDate, style) {
-    if (!formats.has(style)) {
-      const options = { ...DATE_STYLES[style], timeZone: 'UTC' };
-      const gregorianTag = `${languageTag}-u-ca-gregory`;
-      formats.set(style, new Intl.DateTimeFormat(gregorianTag, options));
-    }
-    return formats.get(style).format(new Date(localDate));
+    return getDateFormat(style).format(new Date(localDate));
   }
 
   function formatRelativeDay(localDate, today) {

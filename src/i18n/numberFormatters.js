@@ -1,27 +1,27 @@
+import { memoize } from '../domain/memoize.js';
+
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 
 /** Minor units are divided for display only, where the result is exact. */
 export function createNumberFormatters(languageTag) {
   // Constructing an Intl formatter is slow on Hermes.
-  const formats = new Map();
-  function formatWithOptions(value, options) {
-    const key = JSON.stringify(options);
-    if (!formats.has(key)) {
-      formats.set(key, new Intl.NumberFormat(languageTag, options));
-    }
-    return formats.get(key).format(value);
-  }
+  const createFormat = options => new Intl.NumberFormat(languageTag, options);
+  const getIntegerFormat = memoize(minimumIntegerDigits =>
+    createFormat({ minimumIntegerDigits }),
+  );
+  const getDecimalFormat = memoize(minimumFractionDigits =>
+    createFormat({ minimumFractionDigits, useGrouping: false }),
+  );
+  const getMoneyFormat = memoize(currency =>
+    createFormat({ style: 'currency', currency, minimumFractionDigits: 2 }),
+  );
 
-  function formatNumber(value, minimumIntegerDigits = 1) {
-    return formatWithOptions(value, { minimumIntegerDigits });
+  function formatNumber(value, minimumDigits = 1) {
+    return getIntegerFormat(minimumDigits).format(value);
   }
 
   function formatMoney(amountMinor, currency) {
-    return formatWithOptions(amountMinor / 100, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: 2,
-    });
+    return getMoneyFormat(currency).format(amountMinor / 100);
   }
 
   function formatTotals(totals) {
@@ -30,10 +30,7 @@ export function createNumberFormatters(languageTag) {
 
   /** Formats an amount for a text field, in a form that parseAmount reads. */
   function formatAmount(amountMinor) {
-    return formatWithOptions(amountMinor / 100, {
-      minimumFractionDigits: 2,
-      useGrouping: false,
-    });
+    return getDecimalFormat(2).format(amountMinor / 100);
   }
 
   // Hermes on iOS has no formatToParts.

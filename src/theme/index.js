@@ -3,4 +3,5 @@ export { PROOF_ICONS } from './icons.js';
 export { createTiming } from './motion.js';
 export { RADIUS, SHADOW, SIZE, SPACE } from './spacing.js';
 export { createThemedStyles, useColors, useIsDark } from './themedStyles.js';
-export { TEXT_STYLES, TEXT_VARIANTS } from './typography.js';
+export { TEXT_VARIANTS } from './textVariants.js';
+export { TEXT_STYLES } from './typography.js';

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { TEXT_VARIANTS } from './textVariants.js';
 
 const LATIN_FONTS = {
   regular: 'Inter-Regular',
@@ -14,30 +15,15 @@ const ARABIC_FONTS = {
   extraBold: 'Vazirmatn-Bold',
 };
 
-// `maxScale` limits the system's text size for type that is already large.
-export const TEXT_VARIANTS = {
-  axis: { size: 11, weight: 'regular', maxScale: 1.1 },
-  tab: { size: 11, weight: 'semiBold', maxScale: 1.1 },
-  monogram: { size: 14, weight: 'semiBold', maxScale: 1.3 },
-  caption: { size: 12, weight: 'regular' },
-  pill: { size: 12, weight: 'semiBold' },
-  detail: { size: 13, weight: 'regular' },
-  label: { size: 13, weight: 'semiBold' },
-  body: { size: 15, weight: 'regular' },
-  strong: { size: 15, weight: 'semiBold' },
-  heading: { size: 17, weight: 'bold' },
-  amount: { size: 20, weight: 'bold' },
-  title: { size: 24, weight: 'extraBold', maxScale: 1.5 },
-  time: { size: 34, weight: 'bold', maxScale: 1.2 },
-  wheel: { size: 38, weight: 'regular', maxScale: 1.2 },
-  display: { size: 38, weight: 'extraBold', maxScale: 1.2 },
-  hero: { size: 52, weight: 'extraBold', maxScale: 1 },
-  clock: { size: 92, weight: 'extraBold', maxScale: 1 },
-};
-
 const MIN_DISPLAY_SIZE = 34;
 
-function createTextStyles({ fonts, leading, displayLeading, direction }) {
+function createTextStyles({
+  fonts,
+  figures,
+  leading,
+  displayLeading,
+  direction,
+}) {
   const entries = Object.entries(TEXT_VARIANTS).map(([name, variant]) => {
     const isDisplay = variant.size >= MIN_DISPLAY_SIZE;
     const style = {
@@ -46,8 +32,7 @@ function createTextStyles({ fonts, leading, displayLeading, direction }) {
       lineHeight: Math.round(
         variant.size * (isDisplay ? displayLeading : leading),
       ),
-      fontVariant:
-        isDisplay || name === 'amount' ? ['tabular-nums'] : undefined,
+      fontVariant: isDisplay || name === 'amount' ? figures : undefined,
       writingDirection: direction,
     };
     return [name, style];
@@ -57,6 +42,7 @@ function createTextStyles({ fonts, leading, displayLeading, direction }) {
 
 const LATIN_STYLES = createTextStyles({
   fonts: LATIN_FONTS,
+  figures: ['tabular-nums'],
   leading: 1.36,
   displayLeading: 1.2,
   direction: 'ltr',

@@ -66,8 +66,8 @@ export default {
     ambiguous:
       'قد تعني هذه العلامة آلافًا أو كسورًا. احذف فاصل الآلاف أو اكتفِ بخانتين عشريتين.',
     'too-many-decimals': 'استخدم خانتين عشريتين على الأكثر.',
-    'too-small': 'أقل مبلغ هو {{min}}.',
-    'too-large': 'أكبر مبلغ هو {{max}}.',
+    'too-small': 'أدخل {{min}} على الأقل.',
+    'too-large': 'أدخل {{max}} على الأكثر.',
   },
   fieldError: {
     range: 'أدخل رقمًا من {{min, number}} إلى {{max, number}}.',

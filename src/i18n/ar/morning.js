@@ -21,6 +21,7 @@ export default {
     snoozesSoFar_many: '{{count, number}} غفوة حتى الآن',
     snoozesSoFar_other: '{{count, number}} غفوة حتى الآن',
     eachSnooze: 'كل غفوة تعهّد بـ {{amount}}',
+    overLimit: 'التعهّد بـ {{amount}} يتجاوز حدّك الشهري',
     forCharity: 'لصالح {{charity}}',
     proofUnfinished: 'لم تُكمل الإثبات بعد. هذا الرنين بلا مقابل.',
   },

@@ -47,7 +47,7 @@ export default {
   },
   bedside: {
     title: 'Bedside mode',
-    hint: 'Leave this on with your phone charging. It rings even on silent.',
+    hint: 'Leave this on with your phone charging and its volume up. It rings even on silent.',
     rowHint: 'A dim clock that rings even on silent',
     exit: 'Leave bedside mode',
   },

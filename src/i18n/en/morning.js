@@ -17,6 +17,7 @@ export default {
     snoozesSoFar_one: '{{count, number}} snooze so far',
     snoozesSoFar_other: '{{count, number}} snoozes so far',
     eachSnooze: 'Each snooze pledges {{amount}}',
+    overLimit: 'A pledge of {{amount}} would pass your monthly limit',
     forCharity: 'for {{charity}}',
     proofUnfinished: 'Your proof isn’t finished yet. This ring is free.',
   },

@@ -47,7 +47,7 @@ export default {
   },
   bedside: {
     title: 'Başucu modu',
-    hint: 'Telefonun şarjdayken bu ekranı açık bırak. Sessizde bile çalar.',
+    hint: 'Telefonun şarjda ve sesi yüksekken bu ekranı açık bırak. Sessizde bile çalar.',
     rowHint: 'Sessizde bile çalan loş bir saat',
     exit: 'Başucu modundan çık',
   },

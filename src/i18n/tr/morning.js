@@ -17,6 +17,7 @@ export default {
     snoozesSoFar_one: 'Şimdiye kadar {{count, number}} erteleme',
     snoozesSoFar_other: 'Şimdiye kadar {{count, number}} erteleme',
     eachSnooze: 'Her erteleme {{amount}} bağış sözü',
+    overLimit: '{{amount}} tutarında bir söz aylık sınırını aşar',
     forCharity: '{{charity}} için',
     proofUnfinished: 'Kanıtın henüz bitmedi. Bu çalış ücretsiz.',
   },

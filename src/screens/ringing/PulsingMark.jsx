@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, useWindowDimensions, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import Mark from '../../components/Mark.jsx';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import {
@@ -11,12 +11,16 @@ import {
 
 const PULSE_DURATION_MS = 900;
 const PULSE_SCALE = 1.06;
-const MARK_SHARE_OF_HEIGHT = 0.14;
+const MAX_MARK_SIZE = 120;
+const MIN_MARK_SIZE = 40;
+const MARK_SHARE_OF_SPACE = 0.42;
 
+/** Takes the height that the text leaves, and disappears if that is little. */
 export default function PulsingMark() {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const markSize = useWindowDimensions().height * MARK_SHARE_OF_HEIGHT;
+  const [height, setHeight] = useState(0);
+  const markSize = Math.min(height * MARK_SHARE_OF_SPACE, MAX_MARK_SIZE);
   const [scale] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
@@ -34,14 +38,23 @@ export default function PulsingMark() {
   }, [scale, isMotionReduced]);
 
   return (
-    <View style={styles.container}>
-      <Animated.View
-        style={[styles.halo, { padding: markSize / 5, transform: [{ scale }] }]}
-      >
-        <View style={[styles.halo, { padding: markSize / 3 }]}>
-          <Mark size={markSize} />
-        </View>
-      </Animated.View>
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={styles.container}
+    >
+      {markSize >= MIN_MARK_SIZE && (
+        <Animated.View
+          style={[
+            styles.halo,
+            styles.outer,
+            { padding: markSize / 5, transform: [{ scale }] },
+          ]}
+        >
+          <View style={[styles.halo, { padding: markSize / 3 }]}>
+            <Mark size={markSize} />
+          </View>
+        </Animated.View>
+      )}
     </View>
   );
 }
@@ -51,7 +64,8 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACE.md,
+    minHeight: SPACE.lg,
   },
+  outer: { position: 'absolute' },
   halo: { borderRadius: RADIUS.round, backgroundColor: colors.gradientGlow },
 }));

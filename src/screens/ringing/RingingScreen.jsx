@@ -21,8 +21,12 @@ function listMessages(morning, pledge, locale) {
     return [t('ringing.proofUnfinished')];
   }
   const amount = formatMoney(pledge.amountMinor, pledge.currency);
+  const hasSnoozed = morning.snoozes.length > 0;
+  if (!hasSnoozed && !pledge.isBillable) {
+    return [t('ringing.overLimit', { amount })];
+  }
   return [
-    morning.snoozes.length > 0
+    hasSnoozed
       ? formatSnoozeTally(morning, locale)
       : t('ringing.eachSnooze', { amount }),
     pledge.charityName &&

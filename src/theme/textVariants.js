@@ -1,0 +1,20 @@
+// `maxScale` limits the system's text size for type that is already large.
+export const TEXT_VARIANTS = {
+  axis: { size: 11, weight: 'regular', maxScale: 1.1 },
+  tab: { size: 11, weight: 'semiBold', maxScale: 1.1 },
+  monogram: { size: 14, weight: 'semiBold', maxScale: 1.3 },
+  caption: { size: 12, weight: 'regular' },
+  pill: { size: 12, weight: 'semiBold' },
+  detail: { size: 13, weight: 'regular' },
+  label: { size: 13, weight: 'semiBold' },
+  body: { size: 15, weight: 'regular' },
+  strong: { size: 15, weight: 'semiBold' },
+  heading: { size: 17, weight: 'bold' },
+  amount: { size: 20, weight: 'bold' },
+  title: { size: 24, weight: 'extraBold', maxScale: 1.5 },
+  time: { size: 34, weight: 'bold', maxScale: 1.2 },
+  wheel: { size: 38, weight: 'regular', maxScale: 1.2 },
+  display: { size: 38, weight: 'extraBold', maxScale: 1.2 },
+  hero: { size: 52, weight: 'extraBold', maxScale: 1 },
+  clock: { size: 92, weight: 'extraBold', maxScale: 1 },
+};
