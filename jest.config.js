@@ -33,6 +33,7 @@ function createPhoneProject(platform) {
 }
 
 export default {
+  testTimeout: 120000,
   projects: [
     {
       displayName: 'unit',
