@@ -30,17 +30,26 @@ function encodeIntegers(integers) {
   return buffer;
 }
 
+// In place, because a list can hold millions of ranks.
+function removeRepeats(sortedRanks) {
+  let count = 0;
+  for (const rank of sortedRanks) {
+    if (count === 0 || rank !== sortedRanks[count - 1]) {
+      sortedRanks[count++] = rank;
+    }
+  }
+  return sortedRanks.subarray(0, count);
+}
+
+/** @param {StoredList} storedList */
 export function decodePostingList({ format, postings }) {
   const integers = decodeIntegers(postings);
   if (format === 'bitmap') {
     return { bitmap: integers };
   }
-  if (format === 'sorted') {
-    return { ranks: integers };
-  }
-  const isDistinct = (rank, index) =>
-    index === 0 || rank !== integers[index - 1];
-  return { ranks: integers.sort().filter(isDistinct) };
+  return {
+    ranks: format === 'sorted' ? integers : removeRepeats(integers.sort()),
+  };
 }
 
 /** Encodes sorted ranks below `entryCount` in whichever format is smaller. */

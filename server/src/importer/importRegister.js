@@ -42,7 +42,10 @@ export async function importRegister(
     }
     return { ...counts, skipped: rowCount - counts.listed };
   });
-  // Frees the previous index's rows and enables index-only scans.
-  await pool.query('VACUUM charities, search_entries, search_terms');
+  // Frees the previous index's rows and enables index-only scans. Truncating
+  // the table files would block searches.
+  await pool.query(
+    'VACUUM (TRUNCATE false) charities, search_entries, search_terms',
+  );
   return result;
 }
