@@ -38,7 +38,8 @@ export function createPhotosStandIn({ persistence }) {
     getSpotUri(fileName) {
       const path = getSpotPath(fileName);
       const photo = readFiles().find(file => file.path === path);
-      return photo ? getUri(photo) : renderDataUri([], path);
+      // As on a phone, the uri of a missing file fails to load.
+      return photo ? getUri(photo) : `data:,${path}`;
     },
     async deleteUnusedPhotos(spotFileNames) {
       const usedPaths = spotFileNames.map(getSpotPath);

@@ -7,6 +7,7 @@ function ScrollBody({ style, children }) {
   const scrollProps = useFocusedFieldScroll();
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={style}
       {...scrollProps}

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -14,15 +15,22 @@ export default function Sheet({ title, body, closeLabel, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { t } = useLocale();
   const isMotionReduced = useReducedMotion();
-  // A native modal would otherwise cover a ringing alarm.
   const isMorningShowing = useSelector(selectIsMorningShowing);
+
+  // A native modal would cover a ringing alarm, and later its receipt.
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isMorningShowing) {
+      closeSheet();
+    }
+  }, [isMorningShowing]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={!isMorningShowing}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >

@@ -31,6 +31,7 @@ export default function AlarmCard({
   alarm,
   today,
   isSkipping,
+  isSwiping,
   onEdit,
   onDelete,
   onSwitch,
@@ -52,6 +53,7 @@ export default function AlarmCard({
           label={joinList([time, details, ...pills.map(pill => pill.text)])}
           accessibilityActions={[{ name: 'delete', label: t('alarms.delete') }]}
           onAccessibilityAction={onDelete}
+          disabled={isSwiping}
           onPress={onEdit}
           style={styles.summary}
         >

@@ -34,14 +34,17 @@ export default function AlarmRow({ alarm }) {
   return (
     <>
       <SwipeToDelete onDelete={() => setSheet('delete')}>
-        <AlarmCard
-          alarm={alarm}
-          today={clock.today}
-          isSkipping={hasUpcomingSkip(alarm, clock)}
-          onEdit={() => navigation.navigate('Editor', { alarmId: alarm.id })}
-          onDelete={() => setSheet('delete')}
-          onSwitch={handleSwitch}
-        />
+        {isSwiping => (
+          <AlarmCard
+            isSwiping={isSwiping}
+            alarm={alarm}
+            today={clock.today}
+            isSkipping={hasUpcomingSkip(alarm, clock)}
+            onEdit={() => navigation.navigate('Editor', { alarmId: alarm.id })}
+            onDelete={() => setSheet('delete')}
+            onSwitch={handleSwitch}
+          />
+        )}
       </SwipeToDelete>
       {sheet === 'delete' && (
         <DeleteAlarmSheet alarm={alarm} onClose={closeSheet} />

@@ -14,23 +14,30 @@ import {
 const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 88;
 
-/** Calls `onDelete` after a swipe against the reading direction. */
+/**
+ * Calls `onDelete` after a swipe against the reading direction. It renders
+ * `children(isSwiping)`, so that the row can ignore the release of a swipe.
+ */
 export default function SwipeToDelete({ onDelete, children }) {
   const styles = useStyles();
   const { isRightToLeft } = useLocale();
   const isMotionReduced = useReducedMotion();
   const [distance] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
   const direction = isRightToLeft ? 1 : -1;
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX(direction * ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => setIsSwiping(true))
     .onUpdate(event =>
       distance.setValue(Math.max(0, direction * event.translationX)),
     )
     .onEnd((event, isCompleted) => {
-      createTiming(distance, 0, isMotionReduced ? 0 : 200).start();
+      createTiming(distance, 0, isMotionReduced ? 1 : 200).start(() =>
+        setIsSwiping(false),
+      );
       if (isCompleted && direction * event.translationX >= DELETE_DISTANCE) {
         onDelete();
       }
@@ -47,7 +54,7 @@ export default function SwipeToDelete({ onDelete, children }) {
       </Animated.View>
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX }] }}>
-          {children}
+          {children(isSwiping)}
         </Animated.View>
       </GestureDetector>
     </View>

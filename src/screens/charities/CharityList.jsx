@@ -78,6 +78,7 @@ function CharityList({ query, country, selectedId, selectedText, onChoose }) {
         paddingHorizontal: SPACE.lg,
         paddingBottom: insets.bottom + SPACE.xxl,
       }}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       onScrollBeginDrag={Keyboard.dismiss}

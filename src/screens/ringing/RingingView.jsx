@@ -19,7 +19,7 @@ export default function RingingView({ title, messages, ...buttonProps }) {
     >
       <StatusBar barStyle="light-content" />
       <Gradient name="ringing" isVertical />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <WallClock color="onGradient" />
         <AppText role="heading" variant="amount" color="onGradient" isCentered>
           {title}
