@@ -51,7 +51,7 @@ export function createPeakDetector() {
       }
     } else if (vertical > cycle.maximum.value) {
       cycle.maximum = { at, value: vertical };
-    } else if (vertical < 0 && cycle.maximum.value - vertical >= MIN_RISE) {
+    } else if (cycle.maximum.value - vertical >= MIN_RISE) {
       const peak = summarizeCycle(cycle);
       cycle = createCycle(vertical);
       return peak;
