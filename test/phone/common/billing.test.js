@@ -1,7 +1,7 @@
 import { createBillingStandIn } from '../../../dev/standIns/billing.js';
+import { createMemoryPersistence } from '../../../dev/standIns/persistence.js';
 import { describeBillingContract } from '../../contracts/billing.js';
 import { setUpBilling } from '../fakes/billing.js';
-import { createMemoryPersistence } from '../fakes/persistence.js';
 
 const SHEET_TIMEOUT_MS = 300_000;
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCameraStandIn } from '../../../dev/standIns/camera.js';
+import { createMemoryPersistence } from '../../../dev/standIns/persistence.js';
 import { createPhotosStandIn } from '../../../dev/standIns/photos.js';
 import { createViewfinderStandIn } from '../../../dev/standIns/Viewfinder.jsx';
 import {
@@ -7,7 +8,6 @@ import {
   renderViewfinder,
 } from '../../contracts/camera.jsx';
 import { setUpCamera } from '../fakes/camera.js';
-import { createMemoryPersistence } from '../fakes/persistence.js';
 
 const CAMERA_TIMEOUT_MS = 10_000;
 

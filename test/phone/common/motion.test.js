@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 import { createMotionStandIn } from '../../../dev/standIns/motion.js';
+import { createMemoryPersistence } from '../../../dev/standIns/persistence.js';
 import { describeMotionContract } from '../../contracts/motion.js';
 import { setUpMotion } from '../fakes/motion.js';
-import { createMemoryPersistence } from '../fakes/persistence.js';
 
 describeMotionContract('stand-in', () => {
   const motion = createMotionStandIn({

@@ -1,7 +1,7 @@
 import { createPhotosStandIn } from '../../../dev/standIns/photos.js';
+import { createMemoryPersistence } from '../../../dev/standIns/persistence.js';
 import { describePhotosContract } from '../../contracts/photos.js';
 import { setUpPhotos } from '../fakes/photos.js';
-import { createMemoryPersistence } from '../fakes/persistence.js';
 
 describePhotosContract('stand-in', () => {
   const photos = createPhotosStandIn({
