@@ -1,7 +1,8 @@
-import { sampleGrid } from './grayImage.js';
+import { sampleGrids } from './gridSampling.js';
 import { getHammingDistance } from './hashDistance.js';
 import { computeFeatureMaps } from './photoFeatures.js';
-import { hashWindows, WINDOW_CELLS } from './windowHash.js';
+import { hashWindows } from './windowHash.js';
+import { WINDOW_CELLS } from './windowSpectrum.js';
 
 export { findSpotDefect } from './photoFeatures.js';
 
@@ -12,23 +13,27 @@ const CROP_FRACTION = 0.8;
 const SPOT_FRAMING = { scale: 1, rotationDegrees: 0, maxShiftCells: 0 };
 
 // Each crop is also a chance for a wrong spot to match, so only likely ones are
-// tried. A cell is 5% of the image.
+// tried. A cell is about 6% of the image.
 const RETAKE_FRAMINGS = [
   { scale: 1, rotationDegrees: 0, maxShiftCells: 4 },
-  { scale: 0.87, rotationDegrees: 0, maxShiftCells: 4 },
-  { scale: 1.15, rotationDegrees: 0, maxShiftCells: 3 },
+  { scale: 0.9, rotationDegrees: 0, maxShiftCells: 4 },
+  { scale: 1.11, rotationDegrees: 0, maxShiftCells: 4 },
   { scale: 1, rotationDegrees: -7, maxShiftCells: 3 },
   { scale: 1, rotationDegrees: 7, maxShiftCells: 3 },
-  { scale: 0.76, rotationDegrees: 0, maxShiftCells: 3 },
-  { scale: 1.32, rotationDegrees: 0, maxShiftCells: 2 },
+  { scale: 0.8, rotationDegrees: 0, maxShiftCells: 3 },
+  { scale: 1.25, rotationDegrees: 0, maxShiftCells: 3 },
+  { scale: 0.7, rotationDegrees: 0, maxShiftCells: 2 },
+  { scale: 1.4, rotationDegrees: 0, maxShiftCells: 2 },
 ];
 
 function hashCrops(featureMaps, { scale, rotationDegrees, maxShiftCells }) {
   const size = WINDOW_CELLS + 2 * maxShiftCells;
   const cellFraction = (scale * CROP_FRACTION) / WINDOW_CELLS;
-  const grids = featureMaps.map(featureMap =>
-    sampleGrid(featureMap, { size, cellFraction, rotationDegrees }),
-  );
+  const grids = sampleGrids(featureMaps, {
+    size,
+    cellFraction,
+    rotationDegrees,
+  });
   return hashWindows(grids, maxShiftCells);
 }
 

@@ -1,8 +1,8 @@
 import {
   applyKernel,
-  convertToGray,
   getMeanValue,
   mapPixels,
+  splitChannels,
 } from './grayImage.js';
 
 const BLUR_KERNEL = [1 / 3, 1 / 3, 1 / 3];
@@ -12,29 +12,62 @@ const GRADIENT_KERNEL = [-1, 0, 1];
 // These floors keep sensor noise from dominating shadows and flat surfaces.
 const SHADOW_FLOOR_OF_MEAN = 0.2;
 const TEXTURE_FLOOR = 0.08;
-const ORIENTATION_FLOOR = 0.25;
+const DIRECTION_FLOOR = 0.25;
+const COLOR_FLOOR = 1;
 
 const MIN_SPOT_MEAN_LUMA = 25;
 const MIN_EDGE_STRENGTH = 0.08;
 const MIN_SPOT_EDGE_FRACTION = 0.05;
 
-/** The logarithm turns a change of exposure into a constant, which the hash ignores. */
-function computeBrightness(grayImage) {
-  const floor = 1 + SHADOW_FLOOR_OF_MEAN * getMeanValue(grayImage);
-  return mapPixels(grayImage, luma => Math.log(luma + floor));
+/** Rec. 601 luma, from 0 to 255. */
+function computeLuma({ red, green, blue }) {
+  return mapPixels(
+    red,
+    (value, index) =>
+      0.299 * value + 0.587 * green.values[index] + 0.114 * blue.values[index],
+  );
 }
 
-/** `direction` runs from `strength` on a vertical edge to -`strength` on a horizontal one. */
+/** The logarithm turns a change of exposure into a constant, which the hash ignores. */
+function computeBrightness(luma) {
+  const floor = 1 + SHADOW_FLOOR_OF_MEAN * getMeanValue(luma);
+  return mapPixels(luma, value => Math.log(value + floor));
+}
+
+/** Red against blue. Dividing each by its mean cancels the color of the light. */
+function computeColorBalance({ red, blue }) {
+  const redMean = 1 + getMeanValue(red);
+  const blueMean = 1 + getMeanValue(blue);
+  return mapPixels(red, (value, index) => {
+    const relativeRed = value / redMean;
+    const relativeBlue = blue.values[index] / blueMean;
+    return (
+      (relativeRed - relativeBlue) / (relativeRed + relativeBlue + COLOR_FLOOR)
+    );
+  });
+}
+
+/**
+ * `axial` is positive on vertical edges and negative on horizontal ones, and
+ * `diagonal` separates the two diagonals likewise. Neither exceeds `strength`.
+ */
 function computeEdges(brightness) {
-  const gradientX = applyKernel(brightness, GRADIENT_KERNEL, 'x').values;
+  const gradientX = applyKernel(brightness, GRADIENT_KERNEL, 'x');
   const gradientY = applyKernel(brightness, GRADIENT_KERNEL, 'y').values;
-  const strength = mapPixels(brightness, (_, index) =>
-    Math.sqrt(gradientX[index] ** 2 + gradientY[index] ** 2),
+  const strength = mapPixels(gradientX, (x, index) =>
+    Math.sqrt(x ** 2 + gradientY[index] ** 2),
   );
-  const direction = mapPixels(strength, (value, index) =>
-    value === 0 ? 0 : (gradientX[index] ** 2 - gradientY[index] ** 2) / value,
-  );
-  return { strength, direction };
+  const mapEdges = getValue =>
+    mapPixels(strength, (length, index) =>
+      length === 0
+        ? 0
+        : getValue(gradientX.values[index], gradientY[index]) / length,
+    );
+  return {
+    strength,
+    axial: mapEdges((x, y) => x * x - y * y),
+    diagonal: mapEdges((x, y) => 2 * x * y),
+  };
 }
 
 function blurImage(image) {
@@ -45,25 +78,38 @@ function blurImage(image) {
 }
 
 /**
- * Maps where an RGBA image is bright, where it has texture, and which way its
- * edges run. Coarse detail from three maps tells places apart as well as fine
- * detail from one does, and changes less when the camera moves.
+ * Maps an RGBA image's brightness, texture, edge directions and color. Coarse
+ * detail from several maps separates places as well as fine detail from one,
+ * and changes less when the camera moves.
  *
- * @returns {import('./grayImage.js').GrayImage[]}
+ * @returns GrayImages, each with the count and the `influence` of the terms that
+ *   it contributes to the hash. The counts must total at most 64.
  */
 export function computeFeatureMaps(image) {
-  const brightness = computeBrightness(convertToGray(image));
+  const channels = splitChannels(image);
+  const brightness = computeBrightness(computeLuma(channels));
   const edges = computeEdges(brightness);
   const edgeDensity = blurImage(edges.strength);
   const texture = mapPixels(edgeDensity, density =>
     Math.log(density + TEXTURE_FLOOR),
   );
-  const orientation = mapPixels(
-    blurImage(edges.direction),
-    (direction, index) =>
-      direction / (edgeDensity.values[index] + ORIENTATION_FLOOR),
-  );
-  return [blurImage(brightness), texture, orientation];
+  const averageDirection = direction =>
+    mapPixels(
+      blurImage(direction),
+      (value, index) => value / (edgeDensity.values[index] + DIRECTION_FLOOR),
+    );
+  return [
+    { ...blurImage(brightness), termCount: 19, influence: 1 },
+    { ...texture, termCount: 14, influence: 1 },
+    { ...averageDirection(edges.axial), termCount: 10, influence: 1 },
+    { ...averageDirection(edges.diagonal), termCount: 7, influence: 1 },
+    // Color is the least reliable map in dim light.
+    {
+      ...blurImage(computeColorBalance(channels)),
+      termCount: 10,
+      influence: 0.8,
+    },
+  ];
 }
 
 /**
@@ -72,11 +118,11 @@ export function computeFeatureMaps(image) {
  * @returns {'dark' | 'featureless' | null}
  */
 export function findSpotDefect(image) {
-  const grayImage = convertToGray(image);
-  if (getMeanValue(grayImage) < MIN_SPOT_MEAN_LUMA) {
+  const luma = computeLuma(splitChannels(image));
+  if (getMeanValue(luma) < MIN_SPOT_MEAN_LUMA) {
     return 'dark';
   }
-  const { values } = computeEdges(computeBrightness(grayImage)).strength;
+  const { values } = computeEdges(computeBrightness(luma)).strength;
   const edgeCount = values.filter(value => value >= MIN_EDGE_STRENGTH).length;
   return edgeCount < MIN_SPOT_EDGE_FRACTION * values.length
     ? 'featureless'

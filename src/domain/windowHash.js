@@ -1,67 +1,14 @@
-export const WINDOW_CELLS = 16;
+import { transformColumns, transformRows } from './windowSpectrum.js';
 
 const HASH_BITS = 64;
 const BITS_PER_DIGIT = 4;
 const HEX_DIGITS = '0123456789abcdef';
 
-const FREQUENCIES = [0, 1, 2, 3, 4];
-// Three grids give 57 coefficients; the total must not exceed HASH_BITS.
-const TERMS_PER_GRID = 19;
-// Horizons, shelves and door frames make purely horizontal and vertical terms alike everywhere.
-const AXIS_TERM_WEIGHT = 0.6;
-
-const COSINES = FREQUENCIES.map(frequency =>
-  Float64Array.from({ length: WINDOW_CELLS }, (_, cell) =>
-    Math.cos((Math.PI * frequency * (cell + 0.5)) / WINDOW_CELLS),
-  ),
-);
-
-// The lowest DCT terms after the constant one.
-const TERMS = FREQUENCIES.flatMap(frequencyX =>
-  FREQUENCIES.map(frequencyY => createTerm(frequencyX, frequencyY)),
-)
-  .sort(
-    (first, second) =>
-      first.frequency - second.frequency ||
-      first.frequencyX - second.frequencyX,
-  )
-  .slice(1, 1 + TERMS_PER_GRID);
-
-/** Amplitudes in photos fall as 1 / frequency, so `weight` gives each term equal influence. */
-function createTerm(frequencyX, frequencyY) {
-  const frequency = Math.sqrt(frequencyX ** 2 + frequencyY ** 2);
-  const isOnAxis = frequencyX === 0 || frequencyY === 0;
-  const weight = isOnAxis ? AXIS_TERM_WEIGHT * frequency : frequency;
-  return { frequencyX, frequencyY, frequency, weight };
-}
-
-function computeDotProduct(cosines, values, offset) {
-  let sum = 0;
-  for (let cell = 0; cell < WINDOW_CELLS; cell++) {
-    sum += cosines[cell] * values[offset + cell];
-  }
-  return sum;
-}
-
-/** The DCT's horizontal pass, as [frequencyX][row]. Windows with the same `left` share it. */
-function transformRows({ width, height, values }, left) {
-  return COSINES.map(cosines =>
-    new Float64Array(height).map((_, row) =>
-      computeDotProduct(cosines, values, row * width + left),
-    ),
-  );
-}
-
-/** The DCT's vertical pass, normalized so that every grid has equal influence. */
-function transformColumns(rowSpectra, top) {
-  const coefficients = TERMS.map(
-    ({ frequencyX, frequencyY, weight }) =>
-      weight *
-      computeDotProduct(COSINES[frequencyY], rowSpectra[frequencyX], top),
-  );
-  const norm = Math.hypot(...coefficients) || 1;
-  return coefficients.map(coefficient => coefficient / norm);
-}
+// Any fixed pseudorandom pattern serves. Without it, the transform's regular
+// structure would make the bits depend on each other.
+const SIGN_PATTERN = [0x9e3779b9, 0x85ebca6b]
+  .flatMap(word => [...word.toString(2)])
+  .map(bit => (bit === '1' ? 1 : -1));
 
 function applyWalshHadamardTransform(vector) {
   for (let span = 1; span < HASH_BITS; span *= 2) {
@@ -92,11 +39,10 @@ function encodeSigns(vector) {
  * Each bit is the sign of one orthogonal mix of all the coefficients, so the
  * Hamming distance estimates the angle between two windows' coefficients.
  */
-function hashWindow(rowSpectraByGrid, top) {
-  const vector = new Float64Array(HASH_BITS);
-  rowSpectraByGrid.forEach((rowSpectra, gridIndex) => {
-    vector.set(transformColumns(rowSpectra, top), gridIndex * TERMS_PER_GRID);
-  });
+function hashCoefficients(coefficients) {
+  const vector = SIGN_PATTERN.map(
+    (sign, index) => sign * (coefficients[index] ?? 0),
+  );
   applyWalshHadamardTransform(vector);
   return encodeSigns(vector);
 }
@@ -110,12 +56,15 @@ function hashWindow(rowSpectraByGrid, top) {
 export function hashWindows(grids, maxShiftCells) {
   const hashes = [];
   for (let shiftX = -maxShiftCells; shiftX <= maxShiftCells; shiftX++) {
-    const rowSpectraByGrid = grids.map(grid =>
+    const strips = grids.map(grid =>
       transformRows(grid, maxShiftCells + shiftX),
     );
     for (let shiftY = -maxShiftCells; shiftY <= maxShiftCells; shiftY++) {
       if (Math.round(Math.hypot(shiftX, shiftY)) <= maxShiftCells) {
-        hashes.push(hashWindow(rowSpectraByGrid, maxShiftCells + shiftY));
+        const coefficients = strips.flatMap(strip =>
+          transformColumns(strip, maxShiftCells + shiftY),
+        );
+        hashes.push(hashCoefficients(coefficients));
       }
     }
   }
