@@ -7,7 +7,7 @@ const MAX_INTERVAL_RATIO = 1.8;
 // A turn or a double heel strike does not end a walk.
 const MAX_CONSECUTIVE_OUTLIERS = 2;
 
-// In m/s². A brisk walk with the phone in a pocket stays below both.
+// Accelerations are in m/s². A brisk walk stays below these limits.
 const MAX_INTENSITY = 7.5;
 const MAX_SIDEWAYS = 3.2;
 const MAX_SIDEWAYS_PER_RISE = 2;
