@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createQueryClient } from './src/api/queryClient.js';
+import AppearanceProvider from './src/components/AppearanceProvider.jsx';
 import { ServicesContext } from './src/hooks/useServices.js';
 import Root from './src/routes/Root.jsx';
 
@@ -18,7 +19,9 @@ export default function App({ store, services }) {
         <QueryClientProvider client={queryClient}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <Root />
+              <AppearanceProvider>
+                <Root />
+              </AppearanceProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </QueryClientProvider>

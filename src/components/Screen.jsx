@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedFieldScroll } from '../hooks/useFocusedFieldScroll.js';
@@ -23,14 +24,16 @@ export default function Screen({ header, footer, hasList = false, children }) {
   const insets = useSafeAreaInsets();
   const bottomInset = Math.max(insets.bottom, SPACE.lg);
   const paddingBottom = footer ? SPACE.lg : bottomInset + SPACE.xl;
+  // The frame mounts first, so a screen starts to open without waiting for its body.
+  const body = useDeferredValue(true, false) ? children : null;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {header && <View style={{ paddingTop: insets.top }}>{header}</View>}
       {hasList ? (
-        children
+        body
       ) : (
         <ScrollBody style={[styles.content, { paddingBottom }]}>
-          {children}
+          {body}
         </ScrollBody>
       )}
       {footer && (

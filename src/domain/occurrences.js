@@ -15,6 +15,12 @@ function isRecent(ring, instant) {
   return Math.abs(instant - ring.at) < REPEAT_GUARD_MS;
 }
 
+// Returns the same array when nothing has expired.
+function keepRecentRings(rings, now) {
+  const recentRings = rings.filter(ring => isRecent(ring, now));
+  return recentRings.length === rings.length ? rings : recentRings;
+}
+
 function isExcluded(alarm, occurrence) {
   const key = getOccurrenceKey(alarm, occurrence);
   return (
@@ -91,7 +97,7 @@ export function advanceAlarm(storedAlarm, { now, zone }) {
     dueOccurrences,
     alarm: {
       ...setNextOccurrence(alarm, alarm.enabled ? occurrence : null),
-      recentRings: alarm.recentRings.filter(ring => isRecent(ring, now)),
+      recentRings: keepRecentRings(alarm.recentRings, now),
     },
   };
 }

@@ -1,18 +1,13 @@
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Layer from '../components/Layer.jsx';
 import ToastProvider from '../components/ToastProvider.jsx';
-import { LocaleContext } from '../hooks/useLocale.js';
 import CrashScreen from '../screens/failure/CrashScreen.jsx';
 import LoadErrorScreen from '../screens/failure/LoadErrorScreen.jsx';
-import {
-  selectHasRecord,
-  selectIsMorningShowing,
-  selectLocale,
-} from '../store/selectors.js';
-import { createThemedStyles, useIsDark } from '../theme/index.js';
+import { selectHasRecord, selectIsMorningShowing } from '../store/selectors.js';
+import { createThemedStyles } from '../theme/index.js';
 import MorningRoutes from './MorningRoutes.jsx';
 import StackRoutes from './StackRoutes.jsx';
 
@@ -22,8 +17,6 @@ import StackRoutes from './StackRoutes.jsx';
  */
 export default function Root() {
   const styles = useStyles();
-  const isDark = useIsDark();
-  const locale = useSelector(selectLocale);
   const hasRecord = useSelector(selectHasRecord);
   const isMorningShowing = useSelector(selectIsMorningShowing);
 
@@ -34,25 +27,22 @@ export default function Root() {
   }
 
   return (
-    <LocaleContext value={locale}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <View style={styles.root}>
-        <Layer isCovered={isMorningShowing}>
+    <View style={styles.root}>
+      <Layer isCovered={isMorningShowing}>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <ToastProvider>
+            {isStackMounted ? <StackRoutes /> : <LoadErrorScreen />}
+          </ToastProvider>
+        </ErrorBoundary>
+      </Layer>
+      {isMorningShowing && (
+        <Layer>
           <ErrorBoundary FallbackComponent={CrashScreen}>
-            <ToastProvider>
-              {isStackMounted ? <StackRoutes /> : <LoadErrorScreen />}
-            </ToastProvider>
+            <MorningRoutes />
           </ErrorBoundary>
         </Layer>
-        {isMorningShowing && (
-          <Layer>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <MorningRoutes />
-            </ErrorBoundary>
-          </Layer>
-        )}
-      </View>
-    </LocaleContext>
+      )}
+    </View>
   );
 }
 

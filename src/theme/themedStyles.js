@@ -1,8 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS } from './colors.js';
 
+// A context, so that every view does not subscribe to the system's appearance.
+export const ColorSchemeContext = createContext('light');
+
 export function useIsDark() {
-  return useColorScheme() === 'dark';
+  return useContext(ColorSchemeContext) === 'dark';
 }
 
 export function useColors() {

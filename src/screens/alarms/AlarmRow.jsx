@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { memo, useState } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import DeleteAlarmSheet from '../../components/DeleteAlarmSheet.jsx';
 import { canSkipNext, hasUpcomingSkip } from '../../domain/alarms.js';
 import { useClock } from '../../hooks/useClock.js';
@@ -10,7 +10,7 @@ import AlarmCard from './AlarmCard.jsx';
 import SwipeToDelete from './SwipeToDelete.jsx';
 import SwitchOffSheet from './SwitchOffSheet.jsx';
 
-export default function AlarmRow({ alarm }) {
+function AlarmRow({ alarm }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const clock = useClock();
@@ -60,3 +60,8 @@ export default function AlarmRow({ alarm }) {
     </>
   );
 }
+
+// Each commit creates new alarm objects, most of them with the same fields.
+export default memo(AlarmRow, (previous, next) =>
+  shallowEqual(previous.alarm, next.alarm),
+);
