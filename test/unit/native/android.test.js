@@ -10,6 +10,8 @@ import {
 } from './projectFiles.js';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
+const NOTIFEE_DIRECTORY =
+  'node_modules/@notifee/react-native/android/src/main/java/io/invertase/notifee';
 
 // Each permission beside the call that needs it.
 const PERMISSION_USES = {
@@ -162,6 +164,15 @@ test('Gradle packages the fonts and tones from src/assets', () => {
   ]);
   expect(gradle).toContain('preBuild.dependsOn(copyFonts, copyTones)');
 });
+
+test.each(['NotifeeInitProvider', 'NotifeeEventSubscriber'])(
+  'the patched %s acquires a wake lock',
+  className => {
+    const java = readText(`${NOTIFEE_DIRECTORY}/${className}.java`);
+
+    expect(java).toContain('NotifeeReactUtils.acquireWakeLock(');
+  },
+);
 
 describe('JavaScript and Kotlin agree on', () => {
   test("the native module's name", () => {
