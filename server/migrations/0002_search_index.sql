@@ -25,6 +25,8 @@ ALTER TABLE search_terms ALTER postings SET STORAGE EXTERNAL;
 -- One row. Ranks below well_known_count belong to well-known charities.
 CREATE TABLE search_index (
   version uuid NOT NULL DEFAULT gen_random_uuid(),
-  well_known_count integer NOT NULL DEFAULT 0
+  well_known_count integer NOT NULL DEFAULT 0,
+  -- See src/charities/termFilter.js.
+  term_filter bytea NOT NULL DEFAULT '\x00'
 );
 INSERT INTO search_index DEFAULT VALUES;

@@ -2,14 +2,18 @@
 
 const MAX_CODE_POINT = 0x10ffff;
 
-// $1 holds hundreds of terms, separated by spaces. The subquery keeps the
-// planner from estimating each one, which takes longer than looking it up.
+export const SELECT_SUMMARY = `
+  SELECT version, well_known_count AS "wellKnownCount", term_filter AS "termFilter"
+  FROM search_index`;
+
+// The subquery keeps the planner from estimating each term, which takes longer
+// than looking it up.
 export const SELECT_POSTINGS = {
   name: 'select_postings',
   text: `
     SELECT term, format, postings
     FROM search_terms
-    WHERE term = ANY ((SELECT string_to_array($1, ' '))::text[])`,
+    WHERE term = ANY ((SELECT $1::text[])::text[])`,
 };
 
 /** Selects up to $3 entries of country $2 whose `column` starts with `prefix`. */
@@ -46,7 +50,7 @@ export const SELECT_SHORTEST_NAMES = {
 export const SELECT_PAGE = {
   name: 'select_page',
   text: `
-    SELECT version, well_known_count AS "wellKnownCount", to_json(ARRAY(
+    SELECT version, to_json(ARRAY(
       SELECT json_build_object(
         'id', id,
         'name', name,

@@ -1,6 +1,7 @@
 import { LEADING_ENGLISH_ARTICLE } from '../../../src/domain/searchText.js';
 import { COUNTRY_TERM_PREFIX } from './indexReader.js';
 import { decodePostingList, encodePostingList } from './postingFormat.js';
+import { addTerm, createTermFilter } from './termFilter.js';
 
 // Yearly, in the register's own currency.
 const MIN_WELL_KNOWN_INCOME = 1_000_000;
@@ -39,10 +40,17 @@ const INSERT_COUNTRY_TERMS = `
   FROM ranked_charities, unnest(ARRAY[$1, $1 || country]) AS term
   GROUP BY term`;
 
+// Grouping avoids a result row, and so a JavaScript object, for each term.
+const SELECT_TERM_GROUPS = `
+  SELECT string_agg(term, ' ') AS terms, count(*)::integer
+  FROM search_terms
+  GROUP BY left(term, 2)`;
+
 const UPDATE_SUMMARY = `
   UPDATE search_index
   SET version = DEFAULT,
-      well_known_count = (SELECT count(*) FROM ranked_charities WHERE income >= $1)`;
+      well_known_count = (SELECT count(*) FROM ranked_charities WHERE income >= $1),
+      term_filter = $2`;
 
 /** Reads one list at a time, which bounds the memory of an import. */
 async function encodeLongLists(client, entryCount) {
@@ -64,6 +72,17 @@ async function encodeLongLists(client, entryCount) {
   }
 }
 
+async function buildTermFilter(client) {
+  const { rows } = await client.query(SELECT_TERM_GROUPS);
+  const filter = createTermFilter(
+    rows.reduce((sum, row) => sum + row.count, 0),
+  );
+  for (const { terms } of rows) {
+    terms.split(' ').forEach(term => addTerm(filter, term));
+  }
+  return filter;
+}
+
 /** Replaces the search index. `client` must be in a transaction. */
 export async function rebuildIndex(client) {
   // Hash aggregation would hold every posting list in memory at once.
@@ -75,5 +94,6 @@ export async function rebuildIndex(client) {
   await client.query(INSERT_COUNTRY_TERMS, [COUNTRY_TERM_PREFIX]);
   await client.query('ANALYZE charities, search_entries, search_terms');
   await encodeLongLists(client, entryCount);
-  await client.query(UPDATE_SUMMARY, [MIN_WELL_KNOWN_INCOME]);
+  const termFilter = await buildTermFilter(client);
+  await client.query(UPDATE_SUMMARY, [MIN_WELL_KNOWN_INCOME, termFilter]);
 }

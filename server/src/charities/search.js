@@ -11,7 +11,7 @@ export function createCharitySearch(pool) {
   let currentReader;
 
   async function getReader() {
-    currentReader ??= createIndexReader(pool, await readPage(pool, []));
+    currentReader ??= await createIndexReader(pool);
     return currentReader;
   }
 
