@@ -1,4 +1,5 @@
 import { mergeById } from './collections.js';
+import { updateSettings } from './settings.js';
 
 export function findCharity({ charities }, charityId) {
   return charities.find(charity => charity.id === charityId) ?? null;
@@ -23,4 +24,19 @@ export function markCharityUnpayable(record, charityId) {
     charity.id === charityId ? { ...charity, isPayable: false } : charity,
   );
   return { ...record, charities };
+}
+
+/** Points the default, the alarms and the open mornings at another charity. */
+export function replaceCharity(record, oldId, newId) {
+  const replaceId = id => (id === oldId ? newId : id);
+  const updateOwner = owner => ({
+    ...owner,
+    charityId: replaceId(owner.charityId),
+  });
+  const defaultCharityId = replaceId(record.settings.defaultCharityId);
+  return {
+    ...updateSettings(record, { defaultCharityId }),
+    alarms: record.alarms.map(updateOwner),
+    openMornings: record.openMornings.map(updateOwner),
+  };
 }

@@ -16,3 +16,12 @@ export function joinHour(faceHour, period) {
   }
   return (faceHour % 12) + (period === 'pm' ? 12 : 0);
 }
+
+/** Returns the period after the hour turns from one unbounded value to another. */
+export function turnPeriod(period, fromHour, toHour) {
+  const crossingCount = Math.floor(toHour / 12) - Math.floor(fromHour / 12);
+  if (period === null || crossingCount % 2 === 0) {
+    return period;
+  }
+  return period === 'am' ? 'pm' : 'am';
+}

@@ -39,6 +39,11 @@ export function snoozeRing(record, ringId, context) {
   };
 }
 
+/** For a Snooze button that named no price. */
+export function snoozeRingWithoutPledge(record, ringId, { now }) {
+  return sendEvent(record, { type: 'snooze', now }, hasRingId(ringId));
+}
+
 export function getUpFromRing(record, ringId, { now }) {
   return sendEvent(record, { type: 'getUp', now }, hasRingId(ringId));
 }

@@ -35,7 +35,7 @@ function armProofRing(morning, now) {
   return armNextRing(morning, 'proving', now + PROOF_RING_DELAY_MS);
 }
 
-// A ring that is found late sounds at once, for its full duration.
+// A ring that is found late starts its period now, even between two retries.
 function startSound(morning, dueAt, now) {
   const soundStartedAt = now - dueAt < MAX_ON_TIME_DELAY_MS ? dueAt : now;
   return { ...morning, phase: 'ringing', soundStartedAt };
@@ -64,14 +64,14 @@ function applyTick(morning, { now }) {
   return morning;
 }
 
-function applySnooze(morning, { now, snooze }) {
+function applySnooze(morning, { now, snooze = null }) {
   if (!isAwaitingAnswer(morning) || morning.isTest) {
     return morning;
   }
   return {
     ...armNextRing(morning, 'armed', now + morning.snoozeMinutes * MINUTE_MS),
     attempt: null,
-    snoozes: [...morning.snoozes, snooze],
+    snoozes: snooze ? [...morning.snoozes, snooze] : morning.snoozes,
   };
 }
 

@@ -12,7 +12,7 @@ export function findBlockingCheck(checks) {
   );
 }
 
-export function getReadinessVerdict(checks) {
+export function getReadinessStatus(checks) {
   if (findBlockingCheck(checks)) {
     return 'blocked';
   }

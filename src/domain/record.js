@@ -6,7 +6,7 @@ import { removeUnusedSpots } from './spots.js';
 import { applyTier } from './tier.js';
 
 /**
- * @typedef {object} Context What a rule may know of the world.
+ * @typedef {object} Context The injected time, zone and id generator.
  * @property {number} now Epoch milliseconds.
  * @property {string} zone
  * @property {() => string} createId

@@ -120,15 +120,17 @@ export function createSoundingTrigger(morning, options) {
 export function listRingTriggers(morning, options) {
   const { style, followUpsAfter } = options;
   const ring = describeRing(morning, options);
-  const counts = [...style.followUpCounts];
+  const [firstCount, ...retryCounts] = style.followUpCounts;
+  const isRinging = morning.phase === 'ringing';
   const triggers = [];
 
-  if (morning.phase === 'ringing') {
+  if (isRinging) {
     const period = createPeriod(morning, ring, morning.soundStartedAt);
-    const range = { after: followUpsAfter, count: counts.shift() };
+    const range = { after: followUpsAfter, count: firstCount };
     triggers.push(...listFollowUps(period, range, style));
   }
-  counts.forEach((count, index) => {
+  const futureCounts = isRinging ? retryCounts : style.followUpCounts;
+  futureCounts.forEach((count, index) => {
     const startAt = getNextSoundAt(morning) + index * RETRY_INTERVAL_MS;
     const period = createPeriod(morning, ring, startAt);
     if (startAt < period.endAt) {
@@ -143,7 +145,7 @@ export function isTriggerSounding({ at, durationMs }, now) {
 }
 
 /** Snoozes a trigger without a record, and therefore without a pledge. */
-export function createFreeSnoozeTrigger({ ring }, now, ringStyle) {
+export function listFreeSnoozeTriggers({ ring }, now, ringStyle) {
   const ringAt = now + ring.snoozeMinutes * MINUTE_MS;
   const fields = {
     ...ring,
@@ -154,7 +156,9 @@ export function createFreeSnoozeTrigger({ ring }, now, ringStyle) {
   };
   const period = {
     ring: { ...fields, id: getRingId(fields) },
+    startAt: ringAt,
     endAt: ringAt + SOUND_DURATION_MS,
   };
-  return createTrigger(period, 'ring', ringAt, RING_STYLES[ringStyle]);
+  const style = RING_STYLES[ringStyle];
+  return listPeriodTriggers(period, style.essentialCount - 1, style);
 }

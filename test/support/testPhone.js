@@ -109,6 +109,9 @@ export function createTestPhone({ now, ...hostOptions }) {
         timers.next();
         await flushPromises();
       }
+      // Runs the timers that are due at `instant` itself.
+      timers.tick(0);
+      await flushPromises();
     }
     phone.skipTo(Math.max(instant, phone.getNow()));
   }

@@ -16,6 +16,8 @@ export function createRuntime(services, getInstallId) {
 
     /** The load of the live record that is in flight, shared by its callers. */
     pendingLoad: null,
+    /** Each "I'm up" made before the record loaded, to be applied once it has. */
+    unrecordedWakeUps: [],
     hasEnteredForeground: false,
 
     setReplanTimer(callback, delayMs) {

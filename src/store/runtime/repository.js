@@ -12,7 +12,7 @@ const WRITE_TIMEOUT = { milliseconds: 3000 };
  * "<archiveName>/<YYYY-MM>". Every method rejects on a failure or a timeout.
  */
 export function createRepository(storage) {
-  // A write never overtakes a hung one, which could land later and undo it.
+  // Writes are serialized: a hung one could commit after a newer one and undo it.
   const enqueueRecordWrite = pLimit(1);
   const enqueueArchiveWrite = pLimit(1);
   let savedText = null;
@@ -25,7 +25,7 @@ export function createRepository(storage) {
   async function writeLatestRecord() {
     const text = latestText;
     if (text !== savedText) {
-      // A write that rejects may still have landed.
+      // A write that rejects may still have committed.
       savedText = null;
       await storage.writeValues({ [LIVE_KEY]: text });
       savedText = text;

@@ -1,4 +1,4 @@
-/** Owns the speaker: one ring at a time, and no preview over a ring. */
+/** Serializes playback: one ring at a time, and no preview over a ring. */
 export function createRinger(sound) {
   let playback = null;
 

@@ -96,7 +96,7 @@ export function createTriggerSync({ scheduler, clock }) {
   }
 
   // If an alarm's next trigger failed to arm, only its old ones can wake the app.
-  function isLastResort(trigger, { upcoming }) {
+  function isReplacementUnarmed(trigger, { upcoming }) {
     const next = upcoming.find(
       ({ ring }) => ring.alarmId === trigger.ring.alarmId,
     );
@@ -104,7 +104,7 @@ export function createTriggerSync({ scheduler, clock }) {
   }
 
   // While the tone fails to play, a delivered follow-up is all that is audible.
-  function isOnlySound(trigger, { sounding, isTonePlaying }) {
+  function isSoleAudibleTrigger(trigger, { sounding, isTonePlaying }) {
     return (
       !isTonePlaying &&
       trigger.ring.id === sounding?.ring.id &&
@@ -115,7 +115,8 @@ export function createTriggerSync({ scheduler, clock }) {
   async function withdrawTriggers(plan) {
     for (const trigger of listUnplanned(plan)) {
       const isNeeded =
-        isLastResort(trigger, plan) || isOnlySound(trigger, plan);
+        isReplacementUnarmed(trigger, plan) ||
+        isSoleAudibleTrigger(trigger, plan);
       // A newer plan withdraws for itself, after its own save.
       if (plan === latestPlan && !isNeeded) {
         await withdrawTrigger(trigger);

@@ -1,4 +1,4 @@
-import { upsertCharity } from '../../domain/charities.js';
+import { replaceCharity, upsertCharity } from '../../domain/charities.js';
 import { reassignPledges } from '../../domain/pledges.js';
 import { commitRecord } from './commitThunks.js';
 
@@ -12,7 +12,13 @@ export function saveCharity(charity) {
   );
 }
 
-/** Moves the unpaid pledges of `source`, a `{charityId, currency}`. */
+/** Moves the pledges of `source`, a `{charityId, currency}`, and later ones. */
 export function movePledges(source, charityId) {
-  return commitRecord(record => reassignPledges(record, source, charityId));
+  return commitRecord(record =>
+    replaceCharity(
+      reassignPledges(record, source, charityId),
+      source.charityId,
+      charityId,
+    ),
+  );
 }

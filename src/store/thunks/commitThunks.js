@@ -35,9 +35,9 @@ export function commitRecord(update = record => record) {
     if (JSON.stringify(record) !== JSON.stringify(previous)) {
       dispatch(recordChanged(record));
     }
-    // Time closed mornings in `advanced`, so `update` closed any further one.
-    const answeredMorning =
-      record.closedMornings[advanced.closedMornings.length];
+    const answeredMorning = record.closedMornings.find(
+      morning => !advanced.closedMornings.includes(morning),
+    );
     if (answeredMorning) {
       dispatch(receiptRequested(answeredMorning.id));
     }

@@ -3,7 +3,7 @@ import {
   ANSWER_TIMEOUT_MS,
   SOUND_DURATION_MS,
 } from '../../domain/ringTiming.js';
-import { createFreeSnoozeTrigger } from '../../domain/triggers.js';
+import { listFreeSnoozeTriggers } from '../../domain/triggers.js';
 import { selectFallbackTrigger, selectLocale } from '../selectors.js';
 import { fallbackTriggerChanged } from '../slices/sessionSlice.js';
 
@@ -34,15 +34,21 @@ export function silenceTrigger({ ring }) {
 }
 
 export function answerFallbackRing(trigger, { isSnooze }) {
-  return async (dispatch, getState, { clock, scheduler, triggerSync }) => {
+  return async (dispatch, getState, runtime) => {
+    const { clock, scheduler, triggerSync } = runtime;
+    const now = clock.getNow();
     dispatch(silenceTrigger(trigger));
     if (isSnooze) {
-      const nextTrigger = createFreeSnoozeTrigger(
+      const triggers = listFreeSnoozeTriggers(
         trigger,
-        clock.getNow(),
+        now,
         scheduler.ringStyle,
       );
-      await triggerSync.armTrigger(nextTrigger, selectLocale(getState()));
+      for (const snoozeTrigger of triggers) {
+        await triggerSync.armTrigger(snoozeTrigger, selectLocale(getState()));
+      }
+    } else {
+      runtime.unrecordedWakeUps.push({ ring: trigger.ring, now });
     }
     await triggerSync.withdrawRing(trigger.ring.id);
   };

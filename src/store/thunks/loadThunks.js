@@ -1,5 +1,5 @@
 import { chooseCurrency } from '../../domain/currencies.js';
-import { recoverRings } from '../../domain/morningEvents.js';
+import { getUpFromRing, recoverRings } from '../../domain/morningEvents.js';
 import {
   advanceRecord,
   createRecord,
@@ -27,8 +27,14 @@ async function readRecord(runtime) {
       currency: chooseCurrency(deviceLocale.currencies),
     });
   }
-  const record = openDueMornings(storedRecord, context);
-  return advanceRecord(recoverRings(record, triggerSync.listRings()), context);
+  let record = recoverRings(
+    openDueMornings(storedRecord, context),
+    triggerSync.listRings(),
+  );
+  for (const { ring, now } of runtime.unrecordedWakeUps) {
+    record = getUpFromRing(recoverRings(record, [ring]), ring.id, { now });
+  }
+  return advanceRecord(record, context);
 }
 
 /** Resolves to whether the record is available. A failed load is retried. */

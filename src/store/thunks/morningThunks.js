@@ -4,6 +4,7 @@ import {
   replaceProofWithMaths,
   setProofProgress,
   snoozeRing,
+  snoozeRingWithoutPledge,
 } from '../../domain/morningEvents.js';
 import { commitRecord } from './commitThunks.js';
 
@@ -16,8 +17,8 @@ function answerRing(ringId, applyAnswer) {
   };
 }
 
-export function snoozeAlarm(ringId) {
-  return answerRing(ringId, snoozeRing);
+export function snoozeAlarm(ringId, { hasPledge = true } = {}) {
+  return answerRing(ringId, hasPledge ? snoozeRing : snoozeRingWithoutPledge);
 }
 
 export function getUp(ringId) {

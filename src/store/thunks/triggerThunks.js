@@ -25,8 +25,9 @@ function handleAnswer(trigger, { isSnooze }) {
   return async dispatch => {
     dispatch(silenceTrigger(trigger));
     if (await dispatch(loadRecord())) {
-      const answerRing = isSnooze ? snoozeAlarm : getUp;
-      await dispatch(answerRing(trigger.ring.id));
+      const { id, pledge } = trigger.ring;
+      const hasPledge = pledge !== null;
+      await dispatch(isSnooze ? snoozeAlarm(id, { hasPledge }) : getUp(id));
     } else {
       await dispatch(answerFallbackRing(trigger, { isSnooze }));
     }

@@ -154,3 +154,35 @@ describe('when the scheduler refuses a snooze', () => {
     expect(phone.isSounding()).toBe(true);
   });
 });
+
+describe('when an unreadable record becomes readable', () => {
+  async function answerWithoutRecord(type) {
+    const phone = await setUpSleeper();
+    phone.kill();
+    phone.services.storage.setMode('unreadable');
+    await phone.waitUntil('07:00');
+    await phone.emitEvent(type, phone.getNotification());
+    phone.services.storage.setMode('normal');
+    return phone;
+  }
+
+  test('an earlier "I\'m up" is recorded at its own time', async () => {
+    const phone = await answerWithoutRecord('getUp');
+    await phone.waitUntil('07:20');
+    await phone.resume();
+    expect(phone.listMornings()).toMatchObject([
+      { proofResult: 'none', wokeAt: parseInstant('07:00') },
+    ]);
+  });
+
+  test('a Snooze action that named no price pledges nothing', async () => {
+    const phone = await answerWithoutRecord('snooze');
+    phone.kill();
+    await phone.advanceTo(parseInstant('07:09'), { canStartApp: false });
+    await phone.emitEvent('snooze', phone.getNotification());
+    expect(phone.getMorning()).toMatchObject({
+      ringAt: parseInstant('07:18'),
+      snoozes: [],
+    });
+  });
+});

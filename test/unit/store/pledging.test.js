@@ -90,6 +90,17 @@ test('pledges without a charity become payable once they are moved to one', asyn
   ]);
 });
 
+test('later snoozes follow pledges that were moved', async () => {
+  const phone = await setUpSleeper();
+  await phone.snoozeNextRings(1);
+  const [source] = selectUnpaidTotals(phone.getState());
+  await phone.dispatch(movePledges(source, OTHER_CHARITY.id));
+  await phone.snoozeNextRings(1);
+  expect(selectUnpaidTotals(phone.getState())).toMatchObject([
+    { charityId: OTHER_CHARITY.id, amountMinor: 100 },
+  ]);
+});
+
 test('a morning in Arabic has an ASCII date that the chart and the month count', async () => {
   const phone = await setUpSleeper({
     now: parseInstant('01:00', 'Asia/Riyadh'),
