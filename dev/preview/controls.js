@@ -3,8 +3,7 @@ export function createControls(standIns, host, store) {
   const { clock, scheduler, storage } = standIns;
 
   async function replaceStorage(values) {
-    // Keeps the running app from writing over the new values.
-    storage.writeValues = () => new Promise(() => {});
+    storage.suspendWrites();
     await host.database.clear();
     await host.database.setMany(values);
     host.restartApp();

@@ -10,8 +10,8 @@ import { ANSWER_TIMEOUT_MS } from '../../src/domain/ringTiming.js';
 
 const REACTION_MS = 20 * SECOND_MS;
 
-/** Plays the next morning of the record's first alarm through the real rules. */
-export function playMorning(
+/** Runs the next morning of the record's first alarm through the real rules. */
+export function simulateMorning(
   startRecord,
   { snoozeCount, outcome },
   baseContext,

@@ -12,7 +12,7 @@ import { updateSettings } from '../../src/domain/settings.js';
 import { encodeValue } from '../../src/store/runtime/recordFormat.js';
 import { SAMPLE_CHARITIES } from '../charities/sampleCharities.js';
 import { createSampleAlarms } from './sampleAlarms.js';
-import { playMorning } from './sampleMorning.js';
+import { simulateMorning } from './sampleMorning.js';
 
 const SIZES = {
   twoWeeks: {
@@ -112,7 +112,7 @@ export function createSampleValues({ size, ...overrides }, context) {
       snoozeCount: snoozeCounts[day % snoozeCounts.length],
       outcome: OUTCOMES_BY_DAY[day % 31] ?? 'passed',
     };
-    record = playMorning(record, script, context);
+    record = simulateMorning(record, script, context);
     mornings.push(...record.closedMornings);
     record = { ...record, closedMornings: [] };
     if ((day + 1) % daysPerDonation === 0) {

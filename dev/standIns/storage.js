@@ -14,6 +14,7 @@ export function createMemoryDatabase(initialValues = {}) {
 export function createStorageStandIn({ persistence, database }) {
   const getMode = () => persistence.readValue('storageMode') ?? 'normal';
   let hungCalls = [];
+  let areWritesSuspended = false;
 
   async function enterCall(failingMode) {
     if (getMode() === 'hang') {
@@ -31,13 +32,19 @@ export function createStorageStandIn({ persistence, database }) {
     },
     async writeValues(entries) {
       await enterCall('full');
-      await database.setMany(entries);
+      if (!areWritesSuspended) {
+        await database.setMany(entries);
+      }
     },
     async listKeys() {
       await enterCall('unreadable');
       return database.getAllKeys();
     },
 
+    /** Keeps the running app from writing over values that replace its own. */
+    suspendWrites() {
+      areWritesSuspended = true;
+    },
     getMode,
     setMode(mode) {
       persistence.writeValue('storageMode', mode);

@@ -13,7 +13,8 @@ export default function AppTextInput({
   const colors = useColors();
   const { language, isRightToLeft } = useLocale();
   // A line height would push a single-line input's text off centre on iOS.
-  const { lineHeight, ...font } = TEXT_STYLES[language][variant];
+  const { lineHeight, marginVertical, ...font } =
+    TEXT_STYLES[language][variant];
   // Unlike Text, an input does not mirror `textAlign`.
   const startEdge = isRightToLeft ? 'right' : 'left';
   return (

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { RADIUS, SPACE, TINTS, useColors } from '../theme/index.js';
 import AppText from './AppText.jsx';
@@ -18,13 +19,14 @@ export default function Callout({
 }) {
   const colors = useColors();
   const { t } = useLocale();
+  useAnnouncement(title);
   return (
     <Row
       gap="md"
       style={[styles.callout, { backgroundColor: colors[TINTS[color]] }]}
     >
       <Icon name={icon} color={color} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         {title && (
           <AppText variant="strong" color={color}>
             {title}

@@ -1,15 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import AppText from './AppText.jsx';
 
 /** Shows and announces `error`, and shows `hint` while there is none. */
 export default function FieldMessage({ error, hint, ...textProps }) {
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
-
+  useAnnouncement(error);
   if (!error && !hint) {
     return null;
   }

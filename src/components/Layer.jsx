@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 export default function Layer({ isCovered = false, children }) {
   return (
     <View
+      // Otherwise covering it would move its native children to a new parent.
+      collapsable={false}
       aria-hidden={isCovered}
       inert={isCovered}
       style={[StyleSheet.absoluteFill, isCovered && styles.covered]}

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { ToastContext } from '../hooks/useToast.js';
 import { createThemedStyles, RADIUS, SPACE } from '../theme/index.js';
 import AppText from './AppText.jsx';
@@ -13,12 +14,12 @@ export default function ToastProvider({ children }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
   const showToast = useCallback(text => setToast({ text }), []);
+  useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,6 +1,6 @@
 import { memoize } from '../domain/memoize.js';
 
-const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+const RIGHT_TO_LEFT_MARKS = /[\u061c\u200f]/g;
 
 /** Minor units are divided for display only, where the result is exact. */
 export function createNumberFormatters(languageTag) {
@@ -21,7 +21,9 @@ export function createNumberFormatters(languageTag) {
   }
 
   function formatMoney(amountMinor, currency) {
-    return getMoneyFormat(currency).format(amountMinor / 100);
+    const text = getMoneyFormat(currency).format(amountMinor / 100);
+    // The mark keeps a trailing "US$" from reading "$US" in Arabic.
+    return text.replace(/[A-Z][$£]$/, '$&\u200e');
   }
 
   function formatTotals(totals) {
@@ -37,7 +39,7 @@ export function createNumberFormatters(languageTag) {
   function formatCurrencySign(currency) {
     return formatMoney(0, currency)
       .replace(/[0٠][.,٫][0٠]{2}/, '')
-      .replace(DIRECTION_MARKS, '')
+      .replace(RIGHT_TO_LEFT_MARKS, '')
       .trim();
   }
 

@@ -3,10 +3,15 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Layer from '../components/Layer.jsx';
+import TapBlocker from '../components/TapBlocker.jsx';
 import ToastProvider from '../components/ToastProvider.jsx';
 import CrashScreen from '../screens/failure/CrashScreen.jsx';
 import LoadErrorScreen from '../screens/failure/LoadErrorScreen.jsx';
-import { selectHasRecord, selectIsMorningShowing } from '../store/selectors.js';
+import {
+  selectActiveMorning,
+  selectHasRecord,
+  selectIsMorningShowing,
+} from '../store/selectors.js';
 import { createThemedStyles } from '../theme/index.js';
 import MorningRoutes from './MorningRoutes.jsx';
 import StackRoutes from './StackRoutes.jsx';
@@ -19,6 +24,10 @@ export default function Root() {
   const styles = useStyles();
   const hasRecord = useSelector(selectHasRecord);
   const isMorningShowing = useSelector(selectIsMorningShowing);
+  const morningScreenKey = useSelector(state => {
+    const morning = selectActiveMorning(state);
+    return `${morning?.id} ${morning?.phase} ${morning?.proofType}`;
+  });
 
   // A launch into a ring renders nothing else until the ring is answered.
   const [isStackMounted, setIsStackMounted] = useState(false);
@@ -42,6 +51,7 @@ export default function Root() {
           </ErrorBoundary>
         </Layer>
       )}
+      <TapBlocker key={morningScreenKey} />
     </View>
   );
 }

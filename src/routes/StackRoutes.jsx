@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
+import TapBlocker from '../components/TapBlocker.jsx';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useServices } from '../hooks/useServices.js';
 import AboutScreen from '../screens/about/AboutScreen.jsx';
@@ -23,6 +24,15 @@ import { useColors, useIsDark } from '../theme/index.js';
 import TabRoutes from './TabRoutes.jsx';
 
 const Stack = createNativeStackNavigator();
+
+function renderLayout({ state, children }) {
+  return (
+    <>
+      {children}
+      <TapBlocker key={state.routes[state.index].key} />
+    </>
+  );
+}
 
 export default function StackRoutes() {
   const colors = useColors();
@@ -48,7 +58,7 @@ export default function StackRoutes() {
       theme={isDark ? DarkTheme : DefaultTheme}
       direction={locale.isRightToLeft() ? 'rtl' : 'ltr'}
     >
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator layout={renderLayout} screenOptions={screenOptions}>
         {hasCompletedFirstRun ? (
           <Stack.Screen name="Tabs" component={TabRoutes} />
         ) : (

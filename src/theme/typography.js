@@ -24,19 +24,23 @@ function createTextStyles({
   displayLeading,
   direction,
 }) {
-  const entries = Object.entries(TEXT_VARIANTS).map(([name, variant]) => {
-    const isDisplay = variant.size >= MIN_DISPLAY_SIZE;
-    const style = {
-      fontFamily: fonts[variant.weight],
-      fontSize: variant.size,
-      lineHeight: Math.round(
-        variant.size * (isDisplay ? displayLeading : leading),
-      ),
-      fontVariant: isDisplay || name === 'amount' ? figures : undefined,
-      writingDirection: direction,
-    };
-    return [name, style];
-  });
+  const entries = Object.entries(TEXT_VARIANTS).map(
+    ([name, { size, weight }]) => {
+      const isDisplay = size >= MIN_DISPLAY_SIZE;
+      const style = {
+        fontFamily: fonts[weight],
+        fontSize: size,
+        lineHeight: Math.round(size * leading),
+        // iOS clips a line that is lower than its font, so margins tighten it.
+        marginVertical: isDisplay
+          ? Math.round((size * (displayLeading - leading)) / 2)
+          : undefined,
+        fontVariant: isDisplay || name === 'amount' ? figures : undefined,
+        writingDirection: direction,
+      };
+      return [name, style];
+    },
+  );
   return StyleSheet.create(Object.fromEntries(entries));
 }
 

@@ -70,6 +70,16 @@ test('the alarm rings by itself at its time', async ({ app }) => {
   await expect(app.getButton("I'm up")).toBeVisible();
 });
 
+test('a double tap on "I\'m up" does not also close the receipt', async ({
+  app,
+}) => {
+  await startSubscribed(app);
+  await app.ring();
+  await app.getButton("I'm up").dblclick();
+  await app.getButton('Done').hover();
+  await expect(app.getControl('heading', 'Morning receipt')).toBeVisible();
+});
+
 test('the countdown follows the clock', async ({ app }) => {
   await startSubscribed(app, { hour: 9, minute: 0 });
   await expect(app.getText('Today · in 3 h')).toBeVisible();

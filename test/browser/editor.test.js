@@ -103,6 +103,15 @@ test('dragging the wheel two rows changes the hour by two', async ({ app }) => {
   await expect(app.getField('Hour')).toHaveValue('09');
 });
 
+test('tapping the middle of a wheel replaces its number with what is typed', async ({
+  app,
+}) => {
+  await app.getField('Minute').locator('..').click();
+  await expect(app.getField('Minute')).toHaveJSProperty('selectionStart', 0);
+  await app.page.keyboard.type('45', { delay: 50 });
+  expect((await saveAlarm(app)).minute).toBe(45);
+});
+
 test('a tone is previewed until its sheet closes', async ({ app }) => {
   await app.pressRow('Tone');
   await app.choose('Marimba');
@@ -136,6 +145,12 @@ test('a ring covers an open sheet, and the draft is there afterwards', async ({
 
 test.describe('on a 12-hour clock', () => {
   test.use({ locale: 'en-US' });
+
+  test('turning the wheel from 11 AM gives 12 PM', async ({ app }) => {
+    await app.getField('Hour').fill('11');
+    await app.press('An hour later');
+    expect((await saveAlarm(app)).hour).toBe(12);
+  });
 
   for (const [period, hour] of Object.entries({ AM: 0, PM: 12 })) {
     test(`12:30 ${period} is hour ${hour}`, async ({ app }) => {

@@ -16,7 +16,7 @@ test('the suggested limit follows the currency', async ({ app }) => {
   await expect(app.getField('Monthly limit')).toHaveValue('800.00');
 });
 
-test('a typed limit survives a currency change and the restart into Arabic', async ({
+test('a typed limit survives currency changes and the restart into Arabic', async ({
   app,
 }) => {
   await app.launch();
@@ -24,6 +24,8 @@ test('a typed limit survives a currency change and the restart into Arabic', asy
   await app.pressRow('Currency');
   await app.choose('Turkish lira');
   await app.restartAfter(() => app.choose('العربية'));
+  await app.pressRow('العملة');
+  await app.choose('يورو');
   await expect(app.getField('الحد الشهري')).toHaveValue('٣٥٫٥٠');
 });
 

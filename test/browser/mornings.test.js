@@ -12,7 +12,7 @@ test.describe('with two weeks of history', () => {
 
   test('the chart reads day by day', async ({ app }) => {
     await expect(app.getControl('button', /\d January, /)).toHaveCount(14);
-    await expect(app.getRow(/ 1 January, No alarm$/)).toBeVisible();
+    await expect(app.getRow(/ 1 January, No alarm rang$/)).toBeVisible();
   });
 
   test('tapping a day shows its figures', async ({ app }) => {

@@ -24,7 +24,7 @@ export default {
     switch: 'منبه {{time}}',
     snoozedUntil: 'غفوة حتى {{time}}',
     getUpNow: 'استيقظت الآن',
-    skipping: 'تخطّي {{day}}',
+    skipping: 'لن يرنّ {{day}}',
     undoSkip: 'تراجع',
     skipNext: 'تخطّي المرة التالية فقط ({{day}})',
     switchOff: 'إيقاف المنبه',
@@ -39,7 +39,8 @@ export default {
     paused: 'متوقف مؤقتًا: يتطلب Plus',
     lapseTitle: 'انتهى اشتراك Dawnate Plus',
     lapsePaused: 'متوقف مؤقتًا إلى أن تجدّد اشتراكك: {{alarms}}.',
-    lapseBody: 'يحلّ الحساب محل إثباتَي الصورة والخطوات حاليًا. لم يُحذف أي شيء.',
+    lapseBody:
+      'تحلّ المسائل الحسابية محل إثباتَي الصورة والخطوات حاليًا. لم يُحذف أي شيء.',
     resubscribe: 'عرض Plus',
   },
   bedside: {
@@ -106,7 +107,8 @@ export default {
     keepEditing: 'متابعة التعديل',
     proof: 'إثبات الاستيقاظ',
     proofLocked: '{{proof}}، يتطلب Plus',
-    proofLapsed: 'دون Plus يحلّ الحساب محل هذا الإثبات. يبقى اختيارك محفوظًا.',
+    proofLapsed:
+      'دون Plus تحلّ المسائل الحسابية محل هذا الإثبات. يبقى اختيارك محفوظًا.',
     proofHint: {
       none: 'يكفي أن تضغط «استيقظت».',
       maths: 'حلّ بعض المسائل، وإلا رنّ مجددًا.',

@@ -25,7 +25,7 @@ export default {
     switch: 'Alarm at {{time}}',
     snoozedUntil: 'Snoozed until {{time}}',
     getUpNow: "I'm up now",
-    skipping: 'Skipping {{day}}',
+    skipping: 'Skipped: {{day}}',
     undoSkip: 'Undo skip',
     skipNext: 'Skip next only ({{day}})',
     switchOff: 'Switch off',

@@ -8,6 +8,8 @@ export default {
     default: 'Default',
     chosen: 'Chosen',
     defaultSet: '{{charity}} is now the default for new alarms.',
+    pledgesMoved:
+      'These pledges, and later ones from the same alarms, go to {{charity}}.',
     unpayable: 'Can no longer receive donations',
     offline: {
       title: 'Charity search needs a connection',

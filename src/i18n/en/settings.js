@@ -9,14 +9,15 @@ export default {
     laterSnoozesOnly:
       'This applies to later snoozes. Recorded ones keep their amount and currency.',
     alarmsToSwitch: 'Alarms to switch to {{currency}}',
-    keepsPledge: 'Stays at {{amount}} a snooze',
+    keepsPledge:
+      'Stays at {{amount}} a snooze, and its limit becomes {{limit}}',
     previousPledge: 'Was {{amount}} a snooze',
     newPledge: 'New pledge for {{alarm}}',
   },
   readiness: {
     title: 'Will it ring?',
     rowHint: 'Check your phone and test a ring',
-    verdict: {
+    status: {
       ready: {
         title: 'Ready to ring',
         body: 'Everything that Dawnate can check is in order.',

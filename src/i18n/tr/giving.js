@@ -8,6 +8,8 @@ export default {
     default: 'Varsayılan',
     chosen: 'Seçili',
     defaultSet: 'Yeni alarmlar için varsayılan kuruluş: {{charity}}',
+    pledgesMoved:
+      'Bu bağış sözleri ve aynı alarmların sonrakileri artık {{charity}} için.',
     unpayable: 'Artık bağış alamıyor',
     offline: {
       title: 'Kuruluş araması için bağlantı gerekli',
@@ -19,7 +21,7 @@ export default {
     },
     noResults: {
       title: 'Kuruluş bulunamadı',
-      body: 'Daha az kelime, başka bir ülke ya da kayıt numarasını dene.',
+      body: 'Daha az kelimeyle, başka bir ülkede ya da kayıt numarasıyla ara.',
     },
     noSaved: {
       title: 'Gösterilecek kayıtlı kuruluş yok',

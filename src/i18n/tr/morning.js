@@ -19,7 +19,8 @@ export default {
     eachSnooze: 'Her erteleme {{amount}} bağış sözü',
     overLimit: '{{amount}} tutarında bir söz aylık sınırını aşar',
     forCharity: '{{charity}} için',
-    proofUnfinished: 'Kanıtın henüz bitmedi. Bu çalış ücretsiz.',
+    proofUnfinished:
+      'Kanıtın henüz bitmedi. Yeniden çalması bağış sözü sayılmaz.',
   },
   proof: {
     title: 'Kalktığını kanıtla',
@@ -44,12 +45,13 @@ export default {
       steps_other: '{{count, number}} adım',
     },
     ringsAgain: '{{time}} sonra yeniden çalar',
+    timeLeft: 'Süre {{time}} sonra doluyor',
     cannotDoThis: 'Bunu burada yapamıyorum',
     cannotDoThisHint: 'Bunun yerine beş zor soru çöz',
-    useMaths: 'Bunun yerine matematik çöz',
+    useMaths: 'Bunun yerine soru çöz',
     practiceTitle: 'Alıştırma',
     practiceHint: 'Kayıt tutulmaz',
-    practicePassed: 'Bu, sabah geçerli olurdu.',
+    practicePassed: 'Gerçek alarmda bu geçerli olurdu.',
     unavailable: {
       cameraDenied: {
         title: 'Dawnate kamerayı kullanamıyor',
@@ -111,7 +113,7 @@ export default {
   },
   receipt: {
     title: 'Sabah özeti',
-    gotUpAt: 'kalkış saatin',
+    gotUpAt: 'uyanma saatin',
     rangAt: 'çalma saati',
     onFirstRing: 'İlk çalıştan hemen sonra',
     afterFirstRing_one: 'İlk çalıştan {{count, number}} dakika sonra',
@@ -141,7 +143,7 @@ export default {
     emptyTitle: 'Sabahların burada görünecek.',
     emptyBody:
       'Her uyanış ve her erteleme, son iki haftanın grafiğiyle birlikte.',
-    usualWakeUp: 'Olağan kalkış',
+    usualWakeUp: 'Olağan uyanma',
     noSnooze: 'Ertelemesiz',
     ratio: '{{part, number}}/{{total, number}}',
     pledged: 'Söz verilen',
@@ -151,8 +153,8 @@ export default {
     snoozes_one: '{{count, number}} erteleme',
     snoozes_other: '{{count, number}} erteleme',
     overLimitCount: '{{total, number}} tanesi sınır üstü',
-    gotUpAt: 'Kalkış: {{times}}',
-    noAlarm: 'Alarm yok',
+    gotUpAt: 'Uyanma: {{times}}',
+    noAlarm: 'Alarm çalmadı',
     previousDay: 'Önceki gün',
     nextDay: 'Sonraki gün',
     firstRing: 'İlk çalışta',

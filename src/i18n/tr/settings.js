@@ -9,14 +9,15 @@ export default {
     laterSnoozesOnly:
       'Bu, sonraki ertelemeler için geçerlidir. Kaydedilenlerin tutarı ve para birimi değişmez.',
     alarmsToSwitch: '{{currency}} birimine geçecek alarmlar',
-    keepsPledge: 'Erteleme başına {{amount}} olarak kalır',
+    keepsPledge:
+      'Erteleme başına {{amount}} olarak kalır, sınırı {{limit}} olur',
     previousPledge: 'Önceden erteleme başına {{amount}}',
     newPledge: 'Yeni bağış sözü: {{alarm}}',
   },
   readiness: {
     title: 'Çalacak mı?',
     rowHint: 'Telefonunu kontrol et, alarmı dene',
-    verdict: {
+    status: {
       ready: {
         title: 'Çalmaya hazır',
         body: 'Dawnate’in kontrol edebildiği her şey yolunda.',
@@ -40,7 +41,7 @@ export default {
         problem: 'Dawnate’in bildirimleri kapalı.',
       },
       exactAlarms: {
-        title: 'Tam zamanlı alarmlar',
+        title: 'Alarmlar ve hatırlatıcılar',
         problem: 'Dawnate’in alarm kurma izni yok.',
       },
       fullScreen: {

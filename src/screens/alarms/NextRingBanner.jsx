@@ -70,7 +70,7 @@ export default function NextRingBanner() {
         <Callout
           icon="alarm-off"
           color="danger"
-          title={t('readiness.verdict.blocked.title')}
+          title={t('readiness.status.blocked.title')}
           body={t(`readiness.check.${blockingCheck.id}.problem`)}
           action={{
             label: t('readiness.fixNow'),

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import AmountField from '../../components/AmountField.jsx';
 import ListCard from '../../components/ListCard.jsx';
 import ToggleRow from '../../components/ToggleRow.jsx';
-import { PLEDGE_RANGE } from '../../domain/amount.js';
+import { LIMIT_RANGE, parseAmount, PLEDGE_RANGE } from '../../domain/amount.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { formatAlarmName } from '../../i18n/ringText.js';
 
@@ -12,6 +12,12 @@ export default function AlarmPledgeCard({ name, alarm, currency }) {
   const isConfirmed = useWatch({ name: `${name}.isConfirmed` });
   const alarmName = formatAlarmName(alarm, locale);
   const amount = formatMoney(alarm.pledgeMinor, alarm.currency);
+  // Each currency has a limit of the same face value.
+  const { minor = LIMIT_RANGE.min } = parseAmount(
+    useWatch({ name: 'limit' }),
+    LIMIT_RANGE,
+  );
+  const limit = formatMoney(minor, alarm.currency);
   return (
     <ListCard>
       <ToggleRow
@@ -21,7 +27,7 @@ export default function AlarmPledgeCard({ name, alarm, currency }) {
         subtitle={
           isConfirmed
             ? t('settings.previousPledge', { amount })
-            : t('settings.keepsPledge', { amount })
+            : t('settings.keepsPledge', { amount, limit })
         }
       />
       {isConfirmed && (

@@ -2,6 +2,7 @@ import { useDispatch } from 'react-redux';
 import Screen from '../../components/Screen.jsx';
 import StackHeader from '../../components/StackHeader.jsx';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useToast } from '../../hooks/useToast.js';
 import { movePledges } from '../../store/thunks/charityThunks.js';
 import { changeSettings } from '../../store/thunks/settingsThunks.js';
 import CharitySearch from './CharitySearch.jsx';
@@ -13,19 +14,21 @@ import CharitySearch from './CharitySearch.jsx';
 export default function CharityPickerScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const { t } = useLocale();
+  const showToast = useToast();
   const { purpose, selectedId, source } = route.params;
 
-  function chooseCharity({ id }) {
+  function chooseCharity({ id, name }) {
     if (purpose === 'alarm') {
       const params = { formChanges: { charityId: id } };
       navigation.popTo('Editor', params, { merge: true });
       return;
     }
-    dispatch(
-      purpose === 'pledges'
-        ? movePledges(source, id)
-        : changeSettings({ defaultCharityId: id }),
-    );
+    if (purpose === 'pledges') {
+      dispatch(movePledges(source, id));
+      showToast(t('charities.pledgesMoved', { charity: name }));
+    } else {
+      dispatch(changeSettings({ defaultCharityId: id }));
+    }
     navigation.goBack();
   }
 

@@ -5,7 +5,7 @@ import LeftToRightRow from '../../components/LeftToRightRow.jsx';
 import Row from '../../components/Row.jsx';
 import SegmentedControl from '../../components/SegmentedControl.jsx';
 import { FIELD_RANGES } from '../../domain/alarmFields.js';
-import { getHourRange } from '../../domain/clockFace.js';
+import { getHourRange, turnPeriod } from '../../domain/clockFace.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { createThemedStyles, RADIUS, SIZE } from '../../theme/index.js';
 import Wheel from './Wheel.jsx';
@@ -19,7 +19,13 @@ export default function TimeWheels() {
       <View style={styles.wheels}>
         <View style={styles.highlight} />
         <LeftToRightRow style={styles.digits}>
-          <Wheel name="hour" range={getHourRange(period.value)} />
+          <Wheel
+            name="hour"
+            range={getHourRange(period.value)}
+            onTurn={(from, to) =>
+              period.onChange(turnPeriod(period.value, from, to))
+            }
+          />
           <AppText aria-hidden variant="display">
             :
           </AppText>

@@ -1,5 +1,5 @@
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useController, useFormContext } from 'react-hook-form';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import AppTextInput from '../../components/AppTextInput.jsx';
 import Touchable from '../../components/Touchable.jsx';
@@ -11,9 +11,10 @@ import { useWheelGesture, WHEEL_ROW_HEIGHT } from './useWheelGesture.js';
 import WheelNumbers from './WheelNumbers.jsx';
 
 /** An endless wheel: drag it, tap a neighbour, or tap the middle and type. */
-export default function Wheel({ name, range }) {
+export default function Wheel({ name, range, onTurn }) {
   const { t, formatNumber } = useLocale();
   const { haptics } = useServices();
+  const { setFocus } = useFormContext();
   const { createIntegerRules } = useFieldRules();
   const {
     field: { ref, value: text, onChange, onBlur },
@@ -23,9 +24,10 @@ export default function Wheel({ name, range }) {
   const value = typedValue ?? range.min;
   const formatValue = number => formatNumber(wrapToRange(number, range), 2);
 
-  function selectValue(number) {
+  function selectValue(number, previousNumber) {
     haptics.playFeedback('selection');
     onChange(formatValue(number));
+    onTurn?.(previousNumber, number);
   }
 
   function handleBlur() {
@@ -40,7 +42,7 @@ export default function Wheel({ name, range }) {
     <Touchable
       label={t(`editor.${name}.${action}`)}
       disabled={isTurning}
-      onPress={() => selectValue(value + offset)}
+      onPress={() => selectValue(value + offset, value)}
       style={styles.row}
     />
   );
@@ -54,20 +56,28 @@ export default function Wheel({ name, range }) {
           formatValue={formatValue}
         />
         {renderNeighbour('decrease', -1)}
-        <AppTextInput
-          ref={ref}
-          label={t(`editor.${name}.label`)}
-          variant="display"
-          color={error ? 'danger' : 'text'}
-          isCentered
-          inputMode="numeric"
-          maxLength={2}
-          selectTextOnFocus
-          value={text}
-          onChangeText={onChange}
-          onBlur={handleBlur}
-          style={[styles.row, isTurning && styles.hidden]}
-        />
+        {/* Android's input would claim the touch and cancel the drag. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => !isTurning && setFocus(name)}
+          style={styles.inputCover}
+        >
+          <AppTextInput
+            ref={ref}
+            label={t(`editor.${name}.label`)}
+            variant="display"
+            color={error ? 'danger' : 'text'}
+            isCentered
+            inputMode="numeric"
+            maxLength={2}
+            selectTextOnFocus
+            value={text}
+            onChangeText={onChange}
+            onBlur={handleBlur}
+            style={[styles.row, isTurning && styles.hidden]}
+          />
+        </Pressable>
         {renderNeighbour('increase', 1)}
       </View>
     </GestureDetector>
@@ -77,5 +87,6 @@ export default function Wheel({ name, range }) {
 const styles = StyleSheet.create({
   wheel: { width: 76, overflow: 'hidden' },
   row: { height: WHEEL_ROW_HEIGHT },
+  inputCover: { pointerEvents: 'box-only' },
   hidden: { opacity: 0 },
 });

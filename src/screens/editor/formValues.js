@@ -1,11 +1,12 @@
 import { FIELD_RANGES } from '../../domain/alarmFields.js';
 import { parseAmount, PLEDGE_RANGE } from '../../domain/amount.js';
+import { getHourRange, joinHour, splitHour } from '../../domain/clockFace.js';
 import { parseInteger } from '../../domain/numbers.js';
-import { splitHour, joinHour, getHourRange } from '../../domain/clockFace.js';
+import { findSpot } from '../../domain/spots.js';
 
 // The form holds each typed number as text, so that nothing typed is altered.
 
-export function createFormValues(alarm, spot, locale) {
+export function createFormValues(alarm, record, locale) {
   const { formatAmount, formatNumber, uses24HourClock } = locale;
   const { faceHour, period } = splitHour(alarm.hour, uses24HourClock);
   return {
@@ -15,7 +16,7 @@ export function createFormValues(alarm, spot, locale) {
     weekdays: alarm.weekdays,
     pledge: formatAmount(alarm.pledgeMinor),
     currency: alarm.currency,
-    charityId: alarm.charityId,
+    charityId: alarm.charityId ?? record.settings.defaultCharityId,
     toneId: alarm.toneId,
     snoozeMinutes: alarm.snoozeMinutes,
     label: alarm.label,
@@ -25,7 +26,7 @@ export function createFormValues(alarm, spot, locale) {
     mathsLevel: alarm.mathsLevel,
     mathsCount: formatNumber(alarm.mathsCount),
     stepTarget: formatNumber(alarm.stepTarget),
-    spot,
+    spot: findSpot(record, alarm.spotId),
   };
 }
 

@@ -4,11 +4,14 @@ import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { createAlarmFields } from '../../domain/alarmFields.js';
 import { findAlarm, requiresSubscription } from '../../domain/alarms.js';
-import { findSpot } from '../../domain/spots.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useToast } from '../../hooks/useToast.js';
-import { selectAlarms, selectRecord } from '../../store/selectors.js';
+import {
+  selectAlarms,
+  selectBlockingCheck,
+  selectRecord,
+} from '../../store/selectors.js';
 import { saveAlarm } from '../../store/thunks/alarmThunks.js';
 import { deleteUnusedPhotos } from '../../store/thunks/photoThunks.js';
 import { createFormValues, parseFormValues } from './formValues.js';
@@ -35,11 +38,7 @@ export function useAlarmForm({ alarmId, formChanges, onSaved }) {
   );
   const form = useForm({
     mode: 'onTouched',
-    defaultValues: createFormValues(
-      alarm,
-      findSpot(getRecord(), alarm.spotId),
-      locale,
-    ),
+    defaultValues: createFormValues(alarm, getRecord(), locale),
   });
 
   const { setValue } = form;
@@ -52,27 +51,29 @@ export function useAlarmForm({ alarmId, formChanges, onSaved }) {
   // A spot that was replaced, removed or never saved leaves its photo behind.
   useEffect(() => () => dispatch(deleteUnusedPhotos()), [dispatch]);
 
-  function announceNextRing() {
+  function describeNextRing() {
     const { t, formatDuration } = locale;
     const { nextFireAt } = findAlarm(getRecord(), alarm.id);
-    showToast(
-      isPaused
-        ? t('editor.savedPaused')
-        : t('editor.saved', {
-            duration: formatDuration(nextFireAt - clock.getNow()),
-          }),
-    );
+    return isPaused
+      ? t('editor.savedPaused')
+      : t('editor.saved', {
+          duration: formatDuration(nextFireAt - clock.getNow()),
+        });
   }
 
-  function saveValues(values) {
+  async function saveValues(values) {
     const fields = parseFormValues(values, alarm);
     if (requiresSubscription(getRecord(), fields)) {
       navigation.navigate('Subscription', { editorParams: {} });
       return;
     }
-    dispatch(saveAlarm(fields, values.spot));
-    announceNextRing();
+    const saving = dispatch(saveAlarm(fields, values.spot));
+    const confirmation = describeNextRing();
     onSaved();
+    // Otherwise Alarms shows a warning, which a confirmation would contradict.
+    if ((await saving).isSaved && !selectBlockingCheck(store.getState())) {
+      showToast(confirmation);
+    }
   }
 
   const submitForm = form.handleSubmit(saveValues, () =>

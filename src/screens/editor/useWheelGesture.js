@@ -12,7 +12,7 @@ const SETTLE_DURATION_MS = 450;
 
 /**
  * Turns a vertical drag into a fractional, unbounded `position`, and calls
- * `onSelect` with each integer that it reaches.
+ * `onSelect` with each integer that it reaches and the previous one.
  */
 export function useWheelGesture(value, onSelect) {
   const isMotionReduced = useReducedMotion();
@@ -26,7 +26,7 @@ export function useWheelGesture(value, onSelect) {
     const position = turn.startValue + offset;
     setTurn({ ...turn, position });
     if (Math.round(position) !== Math.round(turn.position)) {
-      onSelect(Math.round(position));
+      onSelect(Math.round(position), Math.round(turn.position));
     }
   });
 

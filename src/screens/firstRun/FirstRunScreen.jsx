@@ -32,37 +32,33 @@ export default function FirstRunScreen({ navigation }) {
   const charity = useSelector(state =>
     selectCharity(state, settings.defaultCharityId),
   );
-  // The field follows the currency and the language until it is typed in.
   const form = useForm({
     mode: 'onTouched',
     values: { limit: formatAmount(settings.monthlyLimitMinor) },
-    resetOptions: { keepDirtyValues: true },
   });
-  const isLimitEdited = form.formState.dirtyFields.limit;
-
-  function saveTypedLimit() {
-    const { minor } = parseAmount(form.getValues('limit'), LIMIT_RANGE);
-    if (minor) {
-      dispatch(changeSettings({ monthlyLimitMinor: minor }));
-    }
-  }
+  const readLimitMinor = () =>
+    parseAmount(form.getValues('limit'), LIMIT_RANGE).minor ??
+    settings.monthlyLimitMinor;
 
   function chooseLanguage(language) {
     // A change of direction restarts the app.
-    saveTypedLimit();
+    dispatch(changeSettings({ monthlyLimitMinor: readLimitMinor() }));
     dispatch(changeLanguage(language));
   }
 
+  // A suggested limit follows the currency, and a typed one stays.
   function chooseCurrency(currency) {
-    const monthlyLimitMinor = isLimitEdited
-      ? settings.monthlyLimitMinor
-      : getDefaultAmounts(currency).limitMinor;
+    const isSuggested =
+      readLimitMinor() === getDefaultAmounts(settings.currency).limitMinor;
+    const monthlyLimitMinor = isSuggested
+      ? getDefaultAmounts(currency).limitMinor
+      : readLimitMinor();
     dispatch(changeSettings({ currency, monthlyLimitMinor }));
   }
 
   function completeFirstRun() {
-    saveTypedLimit();
-    dispatch(changeSettings({ hasCompletedFirstRun: true }));
+    const monthlyLimitMinor = readLimitMinor();
+    dispatch(changeSettings({ monthlyLimitMinor, hasCompletedFirstRun: true }));
   }
 
   return (

@@ -6,6 +6,7 @@ import Divider from '../../components/Divider.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import Row from '../../components/Row.jsx';
 import { addDays } from '../../domain/localTime.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { SPACE } from '../../theme/index.js';
 import ChartLegend from './ChartLegend.jsx';
@@ -18,6 +19,9 @@ export default function ChartCard({ days, today }) {
   const [selectedDate, setSelectedDate] = useState(null);
   const day =
     days.find(({ localDate }) => localDate === selectedDate) ?? days.at(-1);
+  const dayName = formatRelativeDay(day.localDate, today);
+  const figures = describeDay(day, locale);
+  useAnnouncement(selectedDate && locale.joinList([dayName, figures]));
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="strong">
@@ -33,12 +37,12 @@ export default function ChartCard({ days, today }) {
           disabled={day === days[0]}
           onPress={() => setSelectedDate(addDays(day.localDate, -1))}
         />
-        <View accessible aria-live="polite" style={styles.figures}>
+        <View accessible style={styles.figures}>
           <AppText variant="label" isCentered>
-            {formatRelativeDay(day.localDate, today)}
+            {dayName}
           </AppText>
           <AppText variant="detail" color="quiet" isCentered>
-            {describeDay(day, locale)}
+            {figures}
           </AppText>
         </View>
         <IconButton

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText.jsx';
 import Banner from '../../components/Banner.jsx';
 import FieldMessage from '../../components/FieldMessage.jsx';
 import { createProblem, MAX_ANSWER_DIGITS } from '../../domain/maths.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useServices } from '../../hooks/useServices.js';
 import { createThemedStyles, RADIUS, SIZE } from '../../theme/index.js';
@@ -32,17 +33,18 @@ export default function MathsProblem({ level, onSolved }) {
 
   const formatTerm = term =>
     typeof term === 'number' ? formatNumber(term) : term;
+  const problemText = problem.terms.map(formatTerm).join(' ');
+  useAnnouncement(problemText);
   return (
     <>
       <Banner isCentered style={styles.problem}>
         <AppText
           role="heading"
-          aria-live="polite"
           variant={problem.terms.length > 3 ? 'display' : 'hero'}
           color="onGradient"
           isCentered
         >
-          {problem.terms.map(formatTerm).join(' ')}
+          {problemText}
         </AppText>
       </Banner>
       <View

@@ -3,6 +3,7 @@ import Pill from '../../components/Pill.jsx';
 import Screen from '../../components/Screen.jsx';
 import TitleBar from '../../components/TitleBar.jsx';
 import { SECOND_MS } from '../../domain/durations.js';
+import { getExpiry } from '../../domain/ringTiming.js';
 import { findSpot } from '../../domain/spots.js';
 import { useClock } from '../../hooks/useClock.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -13,14 +14,20 @@ import {
 } from '../../store/thunks/morningThunks.js';
 import { PROOF_VIEWS } from './proofViews.js';
 
-function RingCountdown({ ringAt }) {
+function RingCountdown({ morning }) {
   const { t, formatCountdown } = useLocale();
   const { now } = useClock(SECOND_MS);
+  const time = formatCountdown(morning.ringAt - now);
+  const willRing = morning.ringAt < getExpiry(morning);
   return (
     <Pill
       icon="timer-outline"
       color="pledge"
-      text={t('proof.ringsAgain', { time: formatCountdown(ringAt - now) })}
+      text={
+        willRing
+          ? t('proof.ringsAgain', { time })
+          : t('proof.timeLeft', { time })
+      }
     />
   );
 }
@@ -38,7 +45,7 @@ export default function ProofScreen({ morning }) {
         proof={morning}
         spot={spot}
         progress={morning.attempt.progress}
-        badge={<RingCountdown ringAt={morning.ringAt} />}
+        badge={<RingCountdown morning={morning} />}
         onProgress={progress =>
           dispatch(reportProofProgress(morning, progress))
         }

@@ -2,6 +2,7 @@ import { Image, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.jsx';
 import Button from '../../components/Button.jsx';
 import Row from '../../components/Row.jsx';
+import TapBlocker from '../../components/TapBlocker.jsx';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useServices } from '../../hooks/useServices.js';
 import PhotoFrame from './PhotoFrame.jsx';
@@ -38,6 +39,7 @@ export default function SpotReview({ spot, onUse, onRetake, onRemove }) {
           style={styles.button}
         />
       </Row>
+      <TapBlocker />
     </>
   );
 }

@@ -7,7 +7,7 @@ import ListCard from '../../components/ListCard.jsx';
 import ListRow from '../../components/ListRow.jsx';
 import Screen from '../../components/Screen.jsx';
 import StackHeader from '../../components/StackHeader.jsx';
-import { getReadinessVerdict } from '../../domain/readiness.js';
+import { getReadinessStatus } from '../../domain/readiness.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useToast } from '../../hooks/useToast.js';
 import { selectReadinessChecks } from '../../store/selectors.js';
@@ -18,7 +18,7 @@ import CheckRow from './CheckRow.jsx';
 // The volume keys change a check without any event.
 const POLL_INTERVAL_MS = 2000;
 
-const VERDICT_CALLOUTS = {
+const STATUS_CALLOUTS = {
   ready: { icon: 'alarm-check', color: 'good' },
   uncertain: { icon: 'alert-circle-outline', color: 'pledge' },
   blocked: { icon: 'alarm-off', color: 'danger' },
@@ -29,7 +29,7 @@ export default function ReadinessScreen({ navigation }) {
   const { t } = useLocale();
   const showToast = useToast();
   const checks = useSelector(selectReadinessChecks);
-  const verdict = getReadinessVerdict(checks);
+  const status = getReadinessStatus(checks);
 
   useEffect(() => {
     const timer = setInterval(
@@ -56,9 +56,9 @@ export default function ReadinessScreen({ navigation }) {
       }
     >
       <Callout
-        {...VERDICT_CALLOUTS[verdict]}
-        title={t(`readiness.verdict.${verdict}.title`)}
-        body={t(`readiness.verdict.${verdict}.body`)}
+        {...STATUS_CALLOUTS[status]}
+        title={t(`readiness.status.${status}.title`)}
+        body={t(`readiness.status.${status}.body`)}
       />
       <ListCard>
         {checks.map(check => (

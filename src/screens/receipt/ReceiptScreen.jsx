@@ -10,6 +10,8 @@ import ProofRow from './ProofRow.jsx';
 import SnoozesCard from './SnoozesCard.jsx';
 import WakeBanner from './WakeBanner.jsx';
 
+const FORM_ROUTES = ['Editor', 'Amounts'];
+
 /** Params: `morningId`, and `isNew` when the morning has only just ended. */
 export default function ReceiptScreen({ navigation, route }) {
   const { t } = useLocale();
@@ -19,10 +21,10 @@ export default function ReceiptScreen({ navigation, route }) {
   );
 
   function closeReceipt() {
-    // A ring may have interrupted the editor, whose draft must survive.
+    // A ring may have interrupted a form, whose draft must survive.
     const isEditing = navigation
       .getState()
-      .routes.some(({ name }) => name === 'Editor');
+      .routes.some(({ name }) => FORM_ROUTES.includes(name));
     if (isNew && !isEditing) {
       navigation.popTo('Tabs', { screen: 'Alarms' });
     } else {

@@ -42,7 +42,6 @@ export default function RingingScreen({ morning }) {
   const ringId = getRingId(morning);
   return (
     <RingingView
-      key={ringId}
       title={formatRingTitle(morning, locale)}
       messages={listMessages(morning, pledge, locale)}
       snoozeLabel={morning.isTest ? null : formatSnoozeLabel(pledge, locale)}
