@@ -37,7 +37,7 @@ export function parseStatus(body) {
   };
 }
 
-/** Returns the server's verdict in a 422 reply, and rethrows anything else. */
+/** Returns the final state in a 422 reply, and rethrows anything else. */
 export function parseRefusal(error) {
   const { status, data } = error.response ?? {};
   if (status !== 422 || !REFUSED_STATES.includes(data?.state)) {

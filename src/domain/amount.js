@@ -3,7 +3,7 @@ import { clampToRange, normalizeDigits } from './numbers.js';
 
 export const PLEDGE_RANGE = { min: 10, max: 5000 };
 export const LIMIT_RANGE = { min: 10, max: 10000000 };
-export const PLEDGE_STEP_MINOR = 10;
+const PLEDGE_STEP_MINOR = 10;
 
 const MAX_TEXT_LENGTH = 40;
 const ANY_AMOUNT = { min: 0, max: Infinity };

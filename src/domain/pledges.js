@@ -42,7 +42,7 @@ export function countCoveredSnoozes(monthlyLimitMinor, pledgeMinor) {
   return Math.floor(monthlyLimitMinor / pledgeMinor);
 }
 
-export function isUnpaidBalanceOf({ charityId, currency }) {
+function isUnpaidBalanceOf({ charityId, currency }) {
   return balance =>
     balance.donationId === null &&
     balance.charityId === charityId &&

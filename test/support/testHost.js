@@ -8,7 +8,7 @@ export const ENGLISH_DEVICE = {
   uses24HourClock: true,
 };
 
-export function createIdSequence() {
+function createIdSequence() {
   let idCount = 0;
   return () => {
     idCount += 1;

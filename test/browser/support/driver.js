@@ -1,9 +1,9 @@
 import { createLocale } from '../../../src/i18n/locale.js';
 
 // 06:00 on a Monday in Berlin, an hour before a new alarm rings.
-export const START_TIME = '2027-06-07T04:00:00Z';
+const START_TIME = '2027-06-07T04:00:00Z';
 
-export function setStartTime(page, startTime = START_TIME) {
+function setStartTime(page, startTime = START_TIME) {
   return page.addInitScript(instant => {
     localStorage.clockOffsetMs ??= instant - Date.now();
   }, Date.parse(startTime));

@@ -1,4 +1,4 @@
-export const TRIGGER_TEXT = {
+const TRIGGER_TEXT = {
   title: 'Work',
   body: 'Each snooze gives €0.50',
   snoozeAction: 'Snooze (+€0.50)',
