@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { chromium } from '@playwright/test';
 import pLimit from 'p-limit';
+import sharp from 'sharp';
 import {
   CONTEXT_OPTIONS,
   LAUNCH_OPTIONS,
@@ -19,6 +20,14 @@ const SETTLE_DELAY_MS = 350;
 const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 430, height: 900 },
+];
+
+const README_SCREENS = [
+  'en-light-430/alarms',
+  'en-light-430/editor',
+  'en-light-430/ringing',
+  'tr-dark-430/mornings',
+  'ar-light-430/account',
 ];
 
 const variants = Object.keys(BROWSER_LOCALES).flatMap(language =>
@@ -56,6 +65,16 @@ async function captureTour(runTour, { name, language, contextOptions }) {
   await context.close();
 }
 
+async function writeReadmeStrip() {
+  const paths = README_SCREENS.map(name => `${OUTPUT_DIRECTORY}/${name}.png`);
+  const join = { across: paths.length, shim: 40, background: '#DDE3EC' };
+  const strip = await sharp(paths, { join }).png().toBuffer();
+  await sharp(strip)
+    .resize(1800)
+    .webp({ quality: 90 })
+    .toFile('docs/screens.webp');
+}
+
 await buildPreview('production');
 const stack = await startStack('production');
 const browser = await chromium.launch(LAUNCH_OPTIONS);
@@ -72,6 +91,9 @@ try {
       ),
     );
     console.log(`Wrote ${directory}`);
+  }
+  if (!process.argv[2]) {
+    await writeReadmeStrip();
   }
 } finally {
   await browser.close();
