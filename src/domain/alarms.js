@@ -12,6 +12,7 @@ export function findAlarm(record, alarmId) {
 
 // Clearing the next occurrence makes advanceRecord compute it from `now`.
 function putAlarm(record, alarm, { now }) {
+  assertValidAlarm(alarm);
   const resetAlarm = { ...setNextOccurrence(alarm, null), recordedUntil: now };
   return { ...record, alarms: mergeById(record.alarms, [resetAlarm]) };
 }
@@ -52,9 +53,7 @@ export function upsertAlarm(record, fields, context) {
   if (requiresSubscription(record, fields)) {
     return record;
   }
-  const alarm = applyFields(record, fields, context.now);
-  assertValidAlarm(alarm);
-  return putAlarm(record, alarm, context);
+  return putAlarm(record, applyFields(record, fields, context.now), context);
 }
 
 /** Either value also undoes "skip next". */

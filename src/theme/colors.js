@@ -9,7 +9,7 @@ const FIXED_COLORS = {
   bar: '#15AABF',
   switchOn: '#1094A8',
   switchOff: '#8592A0',
-  scrim: 'rgba(6, 27, 46, 0.6)',
+  scrim: 'rgba(2, 8, 14, 0.6)',
   night: '#000000',
   onNight: '#A8743A',
 };

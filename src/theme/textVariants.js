@@ -10,7 +10,7 @@ export const TEXT_VARIANTS = {
   body: { size: 15, weight: 'regular' },
   strong: { size: 15, weight: 'semiBold' },
   heading: { size: 17, weight: 'bold' },
-  amount: { size: 20, weight: 'bold' },
+  amount: { size: 20, weight: 'bold', maxScale: 1.6 },
   title: { size: 24, weight: 'extraBold', maxScale: 1.5 },
   time: { size: 34, weight: 'bold', maxScale: 1.2 },
   wheel: { size: 38, weight: 'regular', maxScale: 1.2 },

@@ -36,6 +36,9 @@ export function createTestPhone({ now, ...hostOptions }) {
     get services() {
       return appProcess?.standIns ?? idleStandIns;
     },
+    get store() {
+      return appProcess.store;
+    },
     isRunning: () => appProcess !== null,
     getNow: idleStandIns.clock.getNow,
     getState: () => appProcess.store.getState(),

@@ -13,7 +13,7 @@ export default function FallbackRingingScreen() {
   return (
     <RingingView
       title={formatRingTitle(trigger.ring, locale)}
-      messages={[]}
+      messages={[locale.t('failure.unreadable.title')]}
       snoozeLabel={formatSnoozeLabel(null, locale)}
       onSnooze={() => dispatch(answerFallbackRing(trigger, { isSnooze: true }))}
       onGetUp={() => dispatch(answerFallbackRing(trigger, { isSnooze: false }))}

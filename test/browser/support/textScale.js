@@ -5,19 +5,19 @@
  * maps a font size to its maxFontSizeMultiplier. Icons do not scale.
  */
 export function scaleText({ scale, maxScales }) {
-  function scaleElements() {
-    for (const element of document.querySelectorAll('[dir="auto"], input')) {
-      const { style } = element;
-      const isIcon = getComputedStyle(element).fontFamily.includes('Icons');
-      if (!isIcon) {
-        Object.assign(style, { fontSize: '', lineHeight: '' });
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        const factor = Math.min(scale, maxScales[parseInt(fontSize)] ?? scale);
-        style.fontSize = `calc(${fontSize} * ${factor})`;
-        style.lineHeight = `calc(${lineHeight} * ${factor})`;
-      }
+  function scaleElement(element) {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    const factor = Math.min(scale, maxScales[parseInt(fontSize)] ?? scale);
+    element.dataset.scaled = true;
+    if (!fontFamily.includes('Icons')) {
+      element.style.fontSize = `calc(${fontSize} * ${factor})`;
+      element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
     }
   }
+  const scaleElements = () =>
+    document
+      .querySelectorAll('[dir="auto"]:not([data-scaled])')
+      .forEach(scaleElement);
   new MutationObserver(scaleElements).observe(document, {
     childList: true,
     subtree: true,
