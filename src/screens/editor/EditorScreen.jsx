@@ -1,18 +1,13 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import AffiliationNotice from '../../components/AffiliationNotice.jsx';
 import Button from '../../components/Button.jsx';
-import Callout from '../../components/Callout.jsx';
 import DeleteAlarmSheet from '../../components/DeleteAlarmSheet.jsx';
 import IconButton from '../../components/IconButton.jsx';
 import Screen from '../../components/Screen.jsx';
 import StackHeader from '../../components/StackHeader.jsx';
 import { useLocale } from '../../hooks/useLocale.js';
-import DetailsCard from './DetailsCard.jsx';
+import AlarmFields from './AlarmFields.jsx';
 import DiscardGuard from './DiscardGuard.jsx';
-import PledgeCard from './PledgeCard.jsx';
-import ProofCard from './ProofCard.jsx';
-import TimeCard from './TimeCard.jsx';
 import { useAlarmForm } from './useAlarmForm.js';
 
 /** Params: `alarmId` to edit, and `formChanges` from a screen that returns here. */
@@ -45,19 +40,7 @@ export default function EditorScreen({ route }) {
         }
         footer={<Button label={t('common.save')} onPress={submitForm} />}
       >
-        {isPaused && (
-          <Callout
-            icon="pause-circle-outline"
-            color="pledge"
-            title={t('alarms.paused')}
-            body={t('editor.pausedBody')}
-          />
-        )}
-        <TimeCard alarmId={alarm.id} />
-        <PledgeCard currency={alarm.currency} />
-        <DetailsCard />
-        <ProofCard alarm={alarm} />
-        <AffiliationNotice />
+        <AlarmFields alarm={alarm} isPaused={isPaused} />
       </Screen>
       <DiscardGuard isFinished={isFinished} />
       {isDeleting && (

@@ -7,7 +7,7 @@ import { useClock } from '../../hooks/useClock.js';
 import { selectArchive, selectMornings } from '../../store/selectors.js';
 import { loadArchive } from '../../store/thunks/historyThunks.js';
 
-const MONTHS_PER_PAGE = 2;
+const MONTHS_PER_PAGE = 1;
 
 function createRows(allMornings) {
   return groupItems(allMornings, morning =>
