@@ -40,7 +40,7 @@ export function createControls(standIns, host, store) {
     },
 
     async resetPhone() {
-      localStorage.clear();
+      host.persistence.clearValues();
       await replaceStorage({});
     },
   };

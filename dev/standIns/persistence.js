@@ -7,18 +7,34 @@ export function createMemoryPersistence(initialValues = {}) {
   };
 }
 
+/** Writes behind, as a phone's services store their state off the app's thread. */
 export function createBrowserPersistence() {
-  const cache = new Map();
+  const values = new Map();
+  const dirtyKeys = new Set();
+
+  function flushValues() {
+    for (const key of dirtyKeys) {
+      localStorage.setItem(key, JSON.stringify(values.get(key)));
+    }
+    dirtyKeys.clear();
+  }
+  window.addEventListener('pagehide', flushValues);
+
   return {
     readValue(key) {
-      if (!cache.has(key)) {
-        cache.set(key, JSON.parse(localStorage.getItem(key)) ?? undefined);
+      if (!values.has(key)) {
+        values.set(key, JSON.parse(localStorage.getItem(key)) ?? undefined);
       }
-      return cache.get(key);
+      return values.get(key);
     },
     writeValue(key, value) {
-      localStorage.setItem(key, JSON.stringify(value));
-      cache.set(key, value);
+      values.set(key, value);
+      dirtyKeys.add(key);
+      setTimeout(flushValues);
+    },
+    clearValues() {
+      dirtyKeys.clear();
+      localStorage.clear();
     },
   };
 }

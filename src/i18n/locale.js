@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { createRange } from '../domain/collections.js';
+import { memoize } from '../domain/memoize.js';
 import ar from './ar/index.js';
 import { createDateFormatters } from './dateFormatters.js';
 import en from './en/index.js';
@@ -21,7 +22,8 @@ function createTranslateFunction(language, languageTag) {
     interpolation: { escapeValue: false },
   });
   i18n.init();
-  return i18n.t;
+  const translateKey = memoize(key => i18n.t(key));
+  return (key, values) => (values ? i18n.t(key, values) : translateKey(key));
 }
 
 function joinWith(separator) {
