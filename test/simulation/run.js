@@ -18,9 +18,15 @@ async function runWorker(options) {
     workerData: options,
     env: { NODE_ENV: 'production' },
   });
-  const [totals] = await once(worker, 'message');
-  console.log(`Seed ${options.seed}: ${options.lifeCount} years passed`);
-  return totals;
+  try {
+    const [totals] = await once(worker, 'message');
+    console.log(`Seed ${options.seed}: ${options.lifeCount} years passed`);
+    return { ...totals, yearCount: options.lifeCount };
+  } catch (error) {
+    console.error(error.message);
+    process.exitCode = 1;
+    return { morningCount: 0, snoozeCount: 0, yearCount: 0 };
+  }
 }
 
 async function runSimulation() {
@@ -44,7 +50,7 @@ async function runSimulation() {
   const sumField = name =>
     results.reduce((total, result) => total + result[name], 0);
   console.log(
-    `${yearCount} years, ${sumField('morningCount')} mornings and ${sumField('snoozeCount')} snoozes broke no check.`,
+    `${sumField('yearCount')} of ${yearCount} years, with ${sumField('morningCount')} mornings and ${sumField('snoozeCount')} snoozes, broke no check.`,
   );
 }
 

@@ -108,7 +108,10 @@ export const TIME_STEPS = {
     }),
 
   moveClock: (world, { minutes }) =>
-    passTime(world, minutes, world.phone.services.clock.setNow),
+    passTime(world, minutes, async instant => {
+      await world.phone.services.clock.setNow(instant);
+      await world.phone.advanceTo(instant);
+    }),
 
   async fly(world, { zone }) {
     const { phone, model } = world;
