@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, isDue } from './durations.js';
 import { resolveWallTime } from './localTime.js';
+import { clampToRange } from './numbers.js';
 import { ANSWER_TIMEOUT_MS } from './ringTiming.js';
 import { findOccurrenceAfter, isRepeating } from './schedule.js';
 
@@ -42,15 +43,13 @@ export function findNextOccurrence(alarm, after, zone) {
 // The stored occurrence follows the wall clock into the current zone. A clock
 // set back or a flight west can put another occurrence in front of it.
 function findPendingOccurrence(alarm, { now, zone }) {
-  const upcoming = findNextOccurrence(alarm, now, zone);
   if (alarm.nextLocalDate === null) {
-    return upcoming;
+    return findNextOccurrence(alarm, now, zone);
   }
-  const at = resolveWallTime(alarm.nextLocalDate, alarm, zone);
-  if (at < now - MAX_BACKFILL_MS && isRepeating(alarm)) {
-    return findNextOccurrence(alarm, now - MAX_BACKFILL_MS, zone);
-  }
-  return at < upcoming.at ? { localDate: alarm.nextLocalDate, at } : upcoming;
+  const storedAt = resolveWallTime(alarm.nextLocalDate, alarm, zone);
+  const min = isRepeating(alarm) ? now - MAX_BACKFILL_MS : -Infinity;
+  const after = clampToRange(storedAt - 1, { min, max: now });
+  return findNextOccurrence(alarm, after, zone);
 }
 
 export function setNextOccurrence(alarm, occurrence) {

@@ -73,6 +73,17 @@ describe('travel and clock changes', () => {
     expect(phone.listArmedInstants()[0]).toBe(parseInstant(expectedTime, zone));
   });
 
+  test('a second zone change does not repeat an occurrence within 12 hours', async () => {
+    const phone = await setUpSleeper();
+    await phone.waitUntil('07:00');
+    await phone.getUp();
+    await phone.services.clock.setZone('Pacific/Pago_Pago');
+    await phone.services.clock.setZone(NEW_YORK);
+    expect(phone.listArmedInstants()[0]).toBe(
+      parseInstant('06-08 07:00', NEW_YORK),
+    );
+  });
+
   test('an alarm that a zone change jumps over rings at once', async () => {
     const phone = await setUpSleeper({ now: parseInstant('06:30') });
     await phone.services.clock.setZone('Europe/Istanbul');
