@@ -44,3 +44,14 @@ export function isWithinAnswerTimeout({ at }, now) {
 export function getStartOfDate(date, zone) {
   return moment.tz(date, zone).valueOf();
 }
+
+/** Only a ring of the past 12 hours keeps its occurrence from repeating. */
+export function forgetOldRings({ alarms }, now) {
+  for (const alarm of alarms) {
+    alarm.rangAt = Object.fromEntries(
+      Object.entries(alarm.rangAt).filter(
+        ([, at]) => Math.abs(now - at) < REPEAT_GUARD_MS,
+      ),
+    );
+  }
+}

@@ -14,6 +14,7 @@ import {
   assertOpenMorningsRing,
   assertTriggerBudget,
 } from './ringChecks.js';
+import { forgetOldRings } from './scheduleModel.js';
 import { sleepUntilRing, TIME_STEPS } from './timeSteps.js';
 
 const DAY_MS = 86400000;
@@ -47,6 +48,7 @@ function assertInvariants(world) {
 async function runSteps(world, steps) {
   for (const step of steps) {
     world.log.push({ now: new Date(world.phone.getNow()), ...step });
+    forgetOldRings(world.model, world.phone.getNow());
     await STEPS[step.type](world, step);
     await flushPromises();
     assertInvariants(world);
