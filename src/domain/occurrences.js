@@ -80,7 +80,8 @@ function consumeOccurrence(alarm, occurrence, now) {
 /** Moves an active alarm past `now`, and returns the occurrences it passed. */
 export function advanceAlarm(storedAlarm, { now, zone }) {
   const dueOccurrences = [];
-  let alarm = storedAlarm;
+  const recentRings = keepRecentRings(storedAlarm.recentRings, now);
+  let alarm = { ...storedAlarm, recentRings };
   let occurrence = findPendingOccurrence(alarm, { now, zone });
   while (alarm.enabled && isDue(occurrence.at, now)) {
     // True when the clock was set back and then corrected.
@@ -94,9 +95,6 @@ export function advanceAlarm(storedAlarm, { now, zone }) {
   }
   return {
     dueOccurrences,
-    alarm: {
-      ...setNextOccurrence(alarm, alarm.enabled ? occurrence : null),
-      recentRings: keepRecentRings(alarm.recentRings, now),
-    },
+    alarm: setNextOccurrence(alarm, alarm.enabled ? occurrence : null),
   };
 }
