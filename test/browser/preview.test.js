@@ -5,6 +5,9 @@ import { createDriver } from './support/driver.js';
 import { expect, test } from './support/fixtures.js';
 import { startWithPledge } from './support/setups.js';
 
+// Wide enough for the control panel to stand beside the app, without scrolling.
+test.use({ viewport: { width: 1280, height: 720 } });
+
 test('a new user sets an alarm, snoozes, reloads and gets up, with the control panel', async ({
   app: { page },
   stack,
@@ -78,4 +81,18 @@ test.describe('npm run dev without PostgreSQL', () => {
     await app.press('Send donations');
     await expect(app.getRow('Copy receipt reference TEST-')).toBeVisible();
   });
+});
+
+test('the control panel loads ten years of history, and Reset empties the app', async ({
+  app: { page },
+  stack,
+}) => {
+  const phone = page.frameLocator('iframe');
+  const getStarted = phone.getByRole('button', { name: 'Get started' });
+  await page.goto(stack.previewUrl);
+  await getStarted.waitFor();
+  await page.getByRole('button', { name: 'Ten years' }).click();
+  await expect(phone.getByRole('switch')).toHaveCount(20, { timeout: 60000 });
+  await page.getByRole('button', { name: 'Reset' }).click();
+  await expect(getStarted).toBeVisible();
 });
