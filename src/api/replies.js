@@ -1,15 +1,13 @@
+import { isUnpayableState } from '../domain/donations.js';
+import { createFieldAssertion } from '../domain/fieldAssertion.js';
+
 // A captive portal or a proxy can answer 200 with HTML, so each reply is
 // checked before it is allowed to change anything.
 
 const DONATION_STATES = ['pending', 'paid', 'cancelled', 'failed'];
-const REFUSED_STATES = ['cancelled', 'failed'];
 const SECURE_URL = /^(https:\/\/|http:\/\/(127\.0\.0\.1|localhost)(:\d+)?\/)/;
 
-function assertField(isValid, fieldName) {
-  if (!isValid) {
-    throw new TypeError(`The API reply has no valid "${fieldName}" field.`);
-  }
-}
+const assertField = createFieldAssertion('API reply');
 
 function parseUrl(url) {
   return SECURE_URL.test(url) ? url : null;
@@ -40,7 +38,7 @@ export function parseStatus(body) {
 /** Returns the final state in a 422 reply, and rethrows anything else. */
 export function parseRefusal(error) {
   const { status, data } = error.response ?? {};
-  if (status !== 422 || !REFUSED_STATES.includes(data?.state)) {
+  if (status !== 422 || !isUnpayableState(data?.state)) {
     throw error;
   }
   const { state, code, minimumMinor, charityId } = data;

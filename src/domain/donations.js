@@ -31,6 +31,10 @@ export function getCheckoutStage({ isProcessing, isCancelRequested }) {
   return isCancelRequested ? 'cancelling' : 'open';
 }
 
+export function isUnpayableState(state) {
+  return state === 'cancelled' || state === 'failed';
+}
+
 function findDonationOf(balance, donations) {
   return donations.find(({ balanceIds }) => balanceIds.includes(balance.id));
 }

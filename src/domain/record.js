@@ -48,6 +48,10 @@ export function findNextAlarm(alarms) {
   return nextAlarm;
 }
 
+export function getNextAlarmAt({ alarms }) {
+  return findNextAlarm(alarms)?.nextFireAt ?? null;
+}
+
 /** Opens a morning for every occurrence that has come due. */
 export function openDueMornings(record, context) {
   const openMornings = [...record.openMornings];
@@ -72,7 +76,7 @@ function tickMornings(record, { now, zone }) {
   const mornings = record.openMornings.map(morning =>
     reduceMorning(morning, { type: 'tick', now }),
   );
-  const nextAlarmAt = findNextAlarm(record.alarms)?.nextFireAt ?? null;
+  const nextAlarmAt = getNextAlarmAt(record);
   const historyEntries = mornings
     .filter(morning => morning.phase === 'closed' && !morning.isTest)
     .map(morning => createHistoryEntry(morning, { zone, nextAlarmAt }));

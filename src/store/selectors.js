@@ -4,7 +4,7 @@ import { mergeById } from '../domain/collections.js';
 import { listCheckouts } from '../domain/donations.js';
 import { findActiveMorning } from '../domain/morning.js';
 import { findBlockingCheck } from '../domain/readiness.js';
-import { findNextAlarm } from '../domain/record.js';
+import { getNextAlarmAt } from '../domain/record.js';
 import { applyTier } from '../domain/tier.js';
 import { listUnpaidTotals } from '../domain/totals.js';
 import { chooseLanguage } from '../i18n/languages.js';
@@ -35,8 +35,7 @@ export const selectLocale = createSelector(
   createLocale,
 );
 
-export const selectNextAlarmAt = state =>
-  findNextAlarm(state.record.alarms)?.nextFireAt ?? null;
+export const selectNextAlarmAt = state => getNextAlarmAt(state.record);
 
 export const selectHasOpenMorning = (state, alarmId) =>
   state.record.openMornings.some(morning => morning.alarmId === alarmId);

@@ -49,8 +49,7 @@ function PledgeField({ currency }) {
 function CharityField() {
   const navigation = useNavigation();
   const { t } = useLocale();
-  const { defaultCharityId } = useSelector(selectSettings);
-  const selectedId = useWatch({ name: 'charityId' }) ?? defaultCharityId;
+  const selectedId = useWatch({ name: 'charityId' });
   const charity = useSelector(state => selectCharity(state, selectedId));
   const openPicker = () =>
     navigation.navigate('CharityPicker', { purpose: 'alarm', selectedId });

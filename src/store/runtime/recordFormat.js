@@ -1,5 +1,6 @@
 import { assertValidAlarm } from '../../domain/alarmFields.js';
 import { CURRENCY_CODES } from '../../domain/currencies.js';
+import { createFieldAssertion } from '../../domain/fieldAssertion.js';
 import { LANGUAGES } from '../../i18n/languages.js';
 
 const FORMAT_VERSION = 1;
@@ -13,6 +14,8 @@ const LIST_FIELDS = [
   'closedMornings',
   'closedDonations',
 ];
+
+const assertField = createFieldAssertion('stored value');
 
 export class NewerFormatError extends Error {}
 
@@ -29,12 +32,6 @@ function decodeValue(text) {
   }
   assertField(formatVersion === FORMAT_VERSION, 'formatVersion');
   return fields;
-}
-
-function assertField(isValid, fieldName) {
-  if (!isValid) {
-    throw new TypeError(`The stored value has no valid "${fieldName}" field.`);
-  }
 }
 
 function isRecordList(value) {

@@ -1,6 +1,7 @@
 import {
   applyCheckoutStatus,
   findCheckout,
+  isUnpayableState,
   setServerId,
 } from '../../domain/donations.js';
 import { selectSettings } from '../selectors.js';
@@ -15,10 +16,6 @@ const REFUSAL_NOTICES = {
 
 export class UnsavedCheckoutError extends Error {}
 
-function isUnpayable({ state }) {
-  return state === 'cancelled' || state === 'failed';
-}
-
 function createNotice({ amountMinor, currency }, { state, refusal }) {
   return {
     type: REFUSAL_NOTICES[refusal?.code] ?? state,
@@ -32,7 +29,7 @@ function fetchStatus(checkout) {
   return async (dispatch, getState, { api }) => {
     if (checkout.isCancelRequested) {
       const status = await api.cancelCheckout(checkout.id);
-      if (isUnpayable(status)) {
+      if (isUnpayableState(status.state)) {
         return status;
       }
     }
@@ -47,7 +44,7 @@ function fetchStatus(checkout) {
         checkoutSize: checkout.donations.length,
         language: selectSettings(getState()).language,
       });
-      if (isUnpayable(reply)) {
+      if (isUnpayableState(reply.state)) {
         return reply;
       }
       serverId = reply.serverId;
